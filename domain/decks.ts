@@ -10,6 +10,7 @@ export const conversionErrorSchema = z.enum([
   'tooManyPages',
   'resourceLimitExceeded',
   'conversionFailed',
+  'converterUnavailable',
 ]);
 export type ConversionError = z.infer<typeof conversionErrorSchema>;
 

@@ -1,0 +1,3 @@
+import type { OperationHandlers } from '../core/implementOperation';
+
+export const operations: OperationHandlers = {};
