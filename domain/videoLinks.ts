@@ -1,7 +1,7 @@
 // The audience page imports this file, so it must not import zod. It also avoids `URL`, which
 // React Native implements only in part.
 
-export const MAX_VIDEO_URL_LENGTH = 2000;
+import { MAX_URL_LENGTH } from './limits';
 
 export type VideoLink =
   | { provider: 'youtube'; videoId: string; startSeconds: number }
@@ -57,7 +57,7 @@ function parseVimeoLink(path: string, parameters: string): VideoLink | null {
 /** Parses a typed, pasted or stored link. Returns null if it names no video that can be played. */
 export function parseVideoLink(text: string): VideoLink | null {
   const url = text.trim();
-  const match = url.length <= MAX_VIDEO_URL_LENGTH ? URL_PATTERN.exec(url) : null;
+  const match = url.length <= MAX_URL_LENGTH ? URL_PATTERN.exec(url) : null;
   if (!match) {
     return null;
   }
