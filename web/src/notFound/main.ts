@@ -1,0 +1,4 @@
+import { productionEnvironment } from '../shared/productionEnvironment';
+import { startNotFoundPage } from './startNotFoundPage';
+
+startNotFoundPage(productionEnvironment);

@@ -1,0 +1,4 @@
+.icon {
+  flex: none;
+  fill: currentColor;
+}

@@ -1,0 +1,28 @@
+.segmented-control {
+  display: flex;
+  gap: var(--space-xs);
+}
+
+.segmented-control label {
+  position: relative;
+  display: flex;
+  align-items: center;
+  min-height: var(--size-min-touch-target);
+}
+
+.segmented-control span {
+  padding: 7px 14px;
+  border-radius: var(--radius-pill);
+  color: var(--color-muted-text);
+  font: var(--font-caption-bold);
+  transition: background-color var(--duration-transition);
+}
+
+.segmented-control :checked + span {
+  background: var(--color-accent-tint);
+  color: var(--color-accent);
+}
+
+.segmented-control :focus-visible + span {
+  outline: 2px solid var(--color-accent);
+}

@@ -1,0 +1,32 @@
+.social-links {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+}
+
+.social-links a {
+  display: flex;
+  flex: 1 0 auto;
+  flex-direction: column;
+  align-items: center;
+  gap: 6px;
+  padding: var(--space-xs) 0;
+  border-radius: var(--radius-md);
+  color: var(--color-muted-text);
+  font: var(--font-label);
+  font-weight: 500;
+  text-decoration: none;
+}
+
+.social-links .icon {
+  box-sizing: content-box;
+  padding: var(--space-md);
+  border-radius: 50%;
+  background: var(--color-surface);
+  color: var(--color-text);
+}
+
+.social-links a:is(:hover, :active) .icon {
+  background: var(--color-accent-tint);
+  color: var(--color-accent);
+}

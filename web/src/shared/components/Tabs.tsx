@@ -1,0 +1,79 @@
+import type { ComponentChildren, TargetedKeyboardEvent } from 'preact';
+import './Tabs.css';
+
+export interface Tab<Id extends string> {
+  id: Id;
+  label: string;
+  /** Shows a dot, which screen readers read as this text. */
+  badgeLabel?: string;
+}
+
+interface TabsProps<Id extends string> {
+  label: string;
+  tabs: Tab<Id>[];
+  selectedId: Id;
+  onSelect: (id: Id) => void;
+}
+
+export function Tabs<Id extends string>({ label, tabs, selectedId, onSelect }: TabsProps<Id>) {
+  function handleKeyDown(event: TargetedKeyboardEvent<HTMLButtonElement>, index: number) {
+    const indexByKey: Record<string, number> = {
+      ArrowLeft: index - 1,
+      ArrowRight: (index + 1) % tabs.length,
+      Home: 0,
+      End: -1,
+    };
+    const targetIndex = indexByKey[event.key];
+    const targetTab = targetIndex === undefined ? undefined : tabs.at(targetIndex);
+    if (!targetTab) return;
+    event.preventDefault();
+    // Pages use the same keys to move slides.
+    event.stopPropagation();
+    onSelect(targetTab.id);
+    document.getElementById(`tab-${targetTab.id}`)?.focus();
+  }
+
+  return (
+    <div class="tabs" role="tablist" aria-label={label}>
+      {tabs.map((tab, index) => (
+        <button
+          key={tab.id}
+          id={`tab-${tab.id}`}
+          class="tabs__tab"
+          type="button"
+          role="tab"
+          aria-selected={tab.id === selectedId}
+          aria-controls={`panel-${tab.id}`}
+          tabIndex={tab.id === selectedId ? 0 : -1}
+          onClick={() => onSelect(tab.id)}
+          onKeyDown={(event) => handleKeyDown(event, index)}
+        >
+          {tab.label}
+          {tab.badgeLabel && <span class="tabs__badge" role="img" aria-label={tab.badgeLabel} />}
+        </button>
+      ))}
+    </div>
+  );
+}
+
+interface TabPanelProps {
+  id: string;
+  isSelected: boolean;
+  children: ComponentChildren;
+}
+
+/** Stays mounted while hidden, so that typed text survives a change of tab. */
+export function TabPanel({ id, isSelected, children }: TabPanelProps) {
+  return (
+    <div
+      id={`panel-${id}`}
+      class="tab-panel"
+      role="tabpanel"
+      aria-labelledby={`tab-${id}`}
+      tabIndex={0}
+      hidden={!isSelected}
+    >
+      {children}
+    </div>
+  );
+}
