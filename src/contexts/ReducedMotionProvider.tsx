@@ -1,0 +1,23 @@
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+const ReducedMotionContext = createContext(false);
+
+export function ReducedMotionProvider({ children }: { children: ReactNode }) {
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsMotionReduced,
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>;
+}
+
+export function useReducedMotion(): boolean {
+  return useContext(ReducedMotionContext);
+}

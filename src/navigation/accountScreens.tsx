@@ -1,0 +1,3 @@
+export const accountScreens = <></>;
+
+export const accountTabs = <></>;

@@ -1,0 +1,3 @@
+export const prepareScreens = <></>;
+
+export const prepareTabs = <></>;

@@ -1,0 +1,3 @@
+export const summaryScreens = <></>;
+
+export const summaryTabs = <></>;

@@ -1,0 +1,26 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export interface CurrentUser {
+  uid: string;
+  email: string;
+}
+
+interface AuthenticationState {
+  /** The last user that Auth reported. It lets the app open without waiting for the network. */
+  currentUser: CurrentUser | null;
+}
+
+const initialState: AuthenticationState = { currentUser: null };
+
+export const authenticationSlice = createSlice({
+  name: 'authentication',
+  initialState,
+  reducers: {
+    /** Also resets every slice that belongs to the account; see `rootReducer`. */
+    switchUser(state, action: PayloadAction<CurrentUser | null>) {
+      state.currentUser = action.payload;
+    },
+  },
+});
+
+export const { switchUser } = authenticationSlice.actions;

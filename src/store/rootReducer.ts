@@ -1,0 +1,18 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+
+import { authenticationSlice, switchUser } from './authenticationSlice';
+import { preferencesSlice } from './preferencesSlice';
+
+const combinedReducer = combineSlices(authenticationSlice, preferencesSlice);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+/** The slices that outlast a sign-out. Every other slice belongs to the signed-in account. */
+function selectDeviceState({ preferences }: RootState): Partial<RootState> {
+  return { preferences };
+}
+
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  const keptState = state && switchUser.match(action) ? selectDeviceState(state) : state;
+  return combinedReducer(keptState, action);
+}
