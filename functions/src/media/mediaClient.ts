@@ -14,7 +14,7 @@ import {
   type SlideImageWidth,
 } from '@cuelight/domain/mediaPaths';
 import pRetry from 'p-retry';
-import { getMediaConfiguration } from './mediaConfiguration';
+import { getMediaUrl } from './mediaConfiguration';
 import { createServiceToken } from './mediaTokens';
 
 const IDLE_TIMEOUT_MS = 20_000;
@@ -45,7 +45,7 @@ function createBufferBody(content: Buffer): ServiceRequest['body'] {
 
 // Uses node:http, because fetch keeps a streamed request body in memory.
 async function sendRequest({ method, route, body }: ServiceRequest): Promise<IncomingMessage> {
-  const url = `${getMediaConfiguration().mediaUrl}/service/${route}`;
+  const url = `${getMediaUrl()}/service/${route}`;
   const headers = {
     Authorization: `Bearer ${createServiceToken()}`,
     'Content-Type': method === 'POST' ? 'application/json' : 'application/octet-stream',

@@ -1,13 +1,10 @@
 import { mediaSecretSchema } from '@cuelight/domain/mediaTokens';
-import * as z from 'zod';
+import { baseUrlSchema, readEnvironment } from '../core/configuration';
 
-const environmentSchema = z.object({
-  MEDIA_URL: z.url().transform((url) => url.replace(/\/$/, '')),
-  MEDIA_SECRET: mediaSecretSchema,
-});
+export function getMediaUrl(): string {
+  return readEnvironment({ MEDIA_URL: baseUrlSchema }).MEDIA_URL;
+}
 
-/** Read on use, because secrets are absent while the Firebase CLI analyses the code. */
-export function getMediaConfiguration(): { mediaUrl: string; secret: string } {
-  const variables = environmentSchema.parse(process.env);
-  return { mediaUrl: variables.MEDIA_URL, secret: variables.MEDIA_SECRET };
+export function getMediaSecret(): string {
+  return readEnvironment({ MEDIA_SECRET: mediaSecretSchema }).MEDIA_SECRET;
 }

@@ -1,7 +1,7 @@
 import { createSecretKey } from 'node:crypto';
 import { MEDIA_TOKEN_ALGORITHM, type MediaTokenClaims } from '@cuelight/domain/mediaTokens';
 import jsonwebtoken from 'jsonwebtoken';
-import { getMediaConfiguration } from './mediaConfiguration';
+import { getMediaSecret } from './mediaConfiguration';
 
 const SERVICE_TOKEN_LIFETIME_SECONDS = 5 * 60;
 // A client renews it during a longer upload, which checks the deck or recording again.
@@ -10,7 +10,7 @@ const UPLOAD_TOKEN_LIFETIME_SECONDS = 15 * 60;
 const DOWNLOAD_TOKEN_LIFETIME_SECONDS = 6 * 60 * 60;
 
 function signToken(claims: MediaTokenClaims, lifetimeSeconds: number): string {
-  return jsonwebtoken.sign(claims, createSecretKey(getMediaConfiguration().secret, 'utf8'), {
+  return jsonwebtoken.sign(claims, createSecretKey(getMediaSecret(), 'utf8'), {
     algorithm: MEDIA_TOKEN_ALGORITHM,
     expiresIn: lifetimeSeconds,
   });

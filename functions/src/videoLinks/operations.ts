@@ -1,3 +1,4 @@
 import type { OperationHandlers } from '../core/implementOperation';
+import { setSlideVideo } from './setSlideVideo';
 
-export const operations: OperationHandlers = {};
+export const operations: OperationHandlers = { presenter: [setSlideVideo] };
