@@ -38,7 +38,7 @@ function restrictImports(files, patterns) {
 const HERMES_MESSAGE = 'Hermes lacks it, although Node and Chromium have it.';
 
 export default defineConfig(
-  globalIgnores(['android', 'ios', '.local', '**/dist', 'coverage', 'test-results']),
+  globalIgnores(['android', 'ios', 'local', '**/dist', 'coverage', 'test-results']),
   reactNativeConfig,
   { files: ['**/*.{ts,tsx,mts}'], extends: [typescriptEslint.configs.strict] },
   {

@@ -1,7 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-const localDirectoryPattern = path.join(__dirname, '.local').replace(/\W/g, '\\$&');
+const localDirectoryPattern = path.join(__dirname, 'local').replace(/\W/g, '\\$&');
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   resolver: {

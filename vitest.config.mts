@@ -1,7 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 const EMULATOR_TESTS = ['**/*.emulator.test.ts', 'test/rules/**/*.test.ts'];
-const IGNORED_DIRECTORIES = ['**/node_modules/**', '.local/**', 'android/**', 'ios/**'];
+const IGNORED_DIRECTORIES = ['**/node_modules/**', 'local/**', 'android/**', 'ios/**'];
 
 export default defineConfig({
   test: {
@@ -25,6 +25,8 @@ export default defineConfig({
           name: 'emulator',
           include: EMULATOR_TESTS,
           exclude: IGNORED_DIRECTORIES,
+          globalSetup: 'test/support/assertStackIsRunning.ts',
+          setupFiles: 'test/support/setUpVitest.ts',
         },
       },
     ],

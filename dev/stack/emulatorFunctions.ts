@@ -1,0 +1,2 @@
+// In production these two entries are deployed separately. The emulator runs both.
+export * from '../../functions/src/index';

@@ -1,0 +1,26 @@
+import { buildPreview, buildWeb } from './builds';
+import { convertSampleSlides } from './convertSampleSlides';
+import type { LocalStack } from './localStack';
+import { prepareStack, startBackend } from './startBackend';
+import { startPreviewServer } from './startPreviewServer';
+import type { Supervisor } from './Supervisor';
+
+function throwError(error: unknown): never {
+  throw error;
+}
+
+/** Starts an empty backend and serves new builds of the web pages and the preview. */
+export async function startTestStack(
+  stack: LocalStack,
+  supervisor: Supervisor,
+  onBuildError: (error: unknown) => void = throwError,
+): Promise<void> {
+  await prepareStack(stack);
+  await Promise.all([
+    startBackend(stack, supervisor),
+    startPreviewServer(stack, supervisor),
+    ...[buildWeb, buildPreview, convertSampleSlides].map((build) =>
+      build(stack).catch(onBuildError),
+    ),
+  ]);
+}

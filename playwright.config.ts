@@ -1,0 +1,39 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './dev/stack/prerequisites';
+import { testStack } from './test/support/testStack';
+
+export default defineConfig({
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    {
+      name: 'screenshots',
+      testDir: 'test/screenshots',
+      timeout: 600_000,
+      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+    },
+  ],
+  globalSetup: './test/support/assertStackIsRunning.ts',
+  outputDir: `test-results/${testStack.portOffset}`,
+  reporter: 'list',
+  forbidOnly: true,
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  use: {
+    baseURL: testStack.webUrl,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        // Keep the browser on loopback.
+        `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${testStack.host}`,
+        '--disable-background-networking',
+        '--disable-quic',
+        // A microphone that produces a tone. Each context grants or denies the permission.
+        '--use-fake-device-for-media-stream',
+      ],
+    },
+  },
+});

@@ -1,0 +1,61 @@
+import {
+  test as baseTest,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { getPreviewSignInUrl } from '../../../dev/preview/signInUrl';
+import { closeClients } from '../clients';
+import type { Account } from '../presenters';
+import { testStack } from '../testStack';
+
+export { expect };
+
+export const LAPTOP: BrowserContextOptions = { viewport: { width: 1280, height: 800 } };
+
+interface Fixtures {
+  /** Opens a path on Hosting, or a full URL, as a new device: a context with its own storage. */
+  openWebPage(url: string, options?: BrowserContextOptions): Promise<Page>;
+  /** Opens the phone app's preview as a new device, signed in to `account` if there is one. */
+  openApp(account?: Account, options?: BrowserContextOptions): Promise<Page>;
+  clientCleanup: undefined;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  openWebPage: async ({ browser }, provide) => {
+    const contexts: BrowserContext[] = [];
+    const pageErrors: string[] = [];
+
+    await provide(async (url, options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      context.on('weberror', (webError) => pageErrors.push(String(webError.error().stack)));
+      context.on('console', (message) => {
+        if (message.text().includes('Content Security Policy')) {
+          pageErrors.push(message.text());
+        }
+      });
+      const page = await context.newPage();
+      await page.goto(url);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors, 'uncaught errors and content security policy violations').toEqual([]);
+  },
+
+  openApp: ({ openWebPage }, provide) =>
+    provide((account, options) => {
+      const { previewUrl } = testStack;
+      return openWebPage(account ? getPreviewSignInUrl(previewUrl, account) : previewUrl, options);
+    }),
+
+  clientCleanup: [
+    async ({ browserName: _browserName }, provide) => {
+      await provide(undefined);
+      await closeClients();
+    },
+    { auto: true },
+  ],
+});
