@@ -1,0 +1,8 @@
+export function convertPathToUri(path: string): string {
+  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+/** Returns a value without the `file://` prefix unchanged, since it is already a path. */
+export function convertUriToPath(uri: string): string {
+  return uri.startsWith('file://') ? decodeURIComponent(uri.slice('file://'.length)) : uri;
+}
