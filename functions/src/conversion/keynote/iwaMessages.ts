@@ -1,0 +1,103 @@
+import { parse } from 'protobufjs';
+import * as z from 'zod';
+import { createCodec } from './protobufCodec';
+
+export const OBJECT_TYPES = {
+  show: 2,
+  slideNode: 4,
+  slide: 5,
+  note: 15,
+  textStorage: 2001,
+  movie: 3007,
+  group: 3008,
+  chart: 5021,
+  table: 6000,
+  packageMetadata: 11006,
+} as const;
+
+// The subset of Keynote's messages that conversion reads or changes.
+const { root } = parse(`
+  syntax = "proto2";
+  message Reference { optional uint64 id = 1; }
+  message MessageInfo { optional uint32 type = 1; optional uint32 length = 3; }
+  message ArchiveInfo { optional uint64 id = 1; repeated bytes messageInfos = 2; }
+  message SlideTree { optional Reference rootNode = 1; repeated Reference nodes = 2; }
+  message Show { optional SlideTree slideTree = 3; }
+  message SlideNode {
+    repeated Reference children = 1;
+    optional Reference slide = 2;
+    optional bool isSkipped = 4;
+    repeated Reference thumbnails = 16;
+  }
+  message TaggedPlaceholder { optional Reference drawable = 2; }
+  message Slide {
+    repeated Reference builds = 2;
+    repeated Reference drawables = 7;
+    optional Reference master = 17;
+    optional Reference note = 27;
+    repeated TaggedPlaceholder taggedPlaceholders = 28;
+    repeated Reference drawableOrder = 42;
+  }
+  message Note { optional Reference textStorage = 1; }
+  message TextStorage { repeated string text = 3; optional bytes smartFields = 11; }
+  message Group { repeated Reference children = 2; }
+  message DataFile { optional uint64 id = 1; optional string fileName = 4; }
+  message PackageMetadata { repeated DataFile dataFiles = 4; }
+`);
+
+const reference = z.object({ id: z.number() });
+const references = z.array(reference);
+const bytes = z.custom<Uint8Array>((value) => value instanceof Uint8Array);
+
+export type Reference = z.infer<typeof reference>;
+
+export const messageInfoCodec = createCodec(
+  root.lookupType('MessageInfo'),
+  z.object({ type: z.number(), length: z.number() }),
+);
+
+export const archiveInfoCodec = createCodec(
+  root.lookupType('ArchiveInfo'),
+  z.object({ id: z.number(), messageInfos: z.array(bytes) }),
+);
+
+export const showCodec = createCodec(
+  root.lookupType('Show'),
+  z.object({ slideTree: z.object({ rootNode: reference.optional(), nodes: references }) }),
+);
+
+export const slideNodeCodec = createCodec(
+  root.lookupType('SlideNode'),
+  z.object({
+    children: references,
+    slide: reference.optional(),
+    isSkipped: z.boolean().default(false),
+    thumbnails: references,
+  }),
+);
+
+export const slideCodec = createCodec(
+  root.lookupType('Slide'),
+  z.object({
+    builds: references,
+    drawables: references,
+    master: reference.optional(),
+    note: reference.optional(),
+    taggedPlaceholders: z.array(z.object({ drawable: reference })),
+    drawableOrder: references,
+  }),
+);
+
+export const noteCodec = createCodec(root.lookupType('Note'), z.object({ textStorage: reference }));
+
+export const textStorageCodec = createCodec(
+  root.lookupType('TextStorage'),
+  z.object({ text: z.array(z.string()), smartFields: bytes.optional() }),
+);
+
+export const groupCodec = createCodec(root.lookupType('Group'), z.object({ children: references }));
+
+export const packageMetadataCodec = createCodec(
+  root.lookupType('PackageMetadata'),
+  z.object({ dataFiles: z.array(z.object({ id: z.number(), fileName: z.string().default('') })) }),
+);
