@@ -9,8 +9,7 @@ import {
   getBuildOptions,
   writePackageManifest,
 } from '../../functions/bundling';
-import { PROJECT_ID } from './addresses';
-import { getAdminEnvironment, getFunctionsEnvironment } from './environment';
+import { getFunctionsEnvironment, getSelectionEnvironment } from './environment';
 import { PROJECT_DIRECTORY, type LocalStack } from './localStack';
 
 export const VITE_PATH = path.join(PROJECT_DIRECTORY, 'node_modules/.bin/vite');
@@ -42,17 +41,6 @@ export async function buildFunctions(stack: LocalStack): Promise<void> {
   }
 }
 
-/** What the Vite configurations in dev/ read. */
-export function getViteEnvironment(stack: LocalStack): Record<string, string> {
-  return {
-    ...getAdminEnvironment(stack),
-    FUNCTIONS_EMULATOR_HOST: `${stack.host}:${stack.ports.functions}`,
-    CUELIGHT_MEDIA_ORIGIN: stack.mediaUrl,
-    CUELIGHT_FIREBASE_PROJECT_ID: PROJECT_ID,
-    CUELIGHT_PORT_OFFSET: String(stack.portOffset),
-  };
-}
-
 export function getWebBuildArguments(stack: LocalStack): string[] {
   return ['build', '--config', 'dev/web/vite.config.ts', '--outDir', stack.webDirectory];
 }
@@ -60,7 +48,7 @@ export function getWebBuildArguments(stack: LocalStack): string[] {
 async function runVite(stack: LocalStack, args: string[]): Promise<void> {
   await promisify(execFile)(VITE_PATH, [...args, '--logLevel', 'error'], {
     cwd: PROJECT_DIRECTORY,
-    env: { ...process.env, ...getViteEnvironment(stack) },
+    env: { ...process.env, ...getSelectionEnvironment(stack) },
   });
 }
 

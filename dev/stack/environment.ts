@@ -35,3 +35,8 @@ export function getAdminEnvironment(stack: LocalStack): Record<string, string> {
     METADATA_SERVER_DETECTION: 'none',
   };
 }
+
+/** Tells a child process, such as Vite or the seed, which stack it belongs to. */
+export function getSelectionEnvironment(stack: LocalStack): Record<string, string> {
+  return { CUELIGHT_HOST: stack.host, CUELIGHT_PORT_OFFSET: String(stack.portOffset) };
+}

@@ -9,12 +9,12 @@ import { startStandInServers } from './standInServers';
 import type { Supervisor } from './Supervisor';
 
 /** Checks the prerequisites and ports, and creates the stack's directories. */
-export async function prepareStack(stack: LocalStack): Promise<void> {
+export async function prepareStack(stack: LocalStack, { keepData = false } = {}): Promise<void> {
   assertEmulatorPrerequisites();
   const { metro, ...testPorts } = stack.ports;
   await assertPortsAreFree(stack.host, stack.purpose === 'dev' ? stack.ports : testPorts);
 
-  const staleDirectory = stack.purpose === 'dev' ? stack.functionsDirectory : stack.directory;
+  const staleDirectory = keepData ? stack.functionsDirectory : stack.directory;
   await rm(staleDirectory, { recursive: true, force: true });
   const { logDirectory, mediaDirectory, previewDirectory, webDirectory } = stack;
   for (const directory of [logDirectory, mediaDirectory, previewDirectory, webDirectory]) {

@@ -1,4 +1,5 @@
-import { getViteEnvironment, PREVIEW_CONFIG_PATH, VITE_PATH } from './builds';
+import { PREVIEW_CONFIG_PATH, VITE_PATH } from './builds';
+import { getSelectionEnvironment } from './environment';
 import type { LocalStack } from './localStack';
 import { isPortInUse } from './ports';
 import type { Supervisor } from './Supervisor';
@@ -15,7 +16,7 @@ export async function startPreviewServer(stack: LocalStack, supervisor: Supervis
       ...['--config', PREVIEW_CONFIG_PATH],
       ...['--host', stack.host, '--port', String(stack.ports.preview), '--strictPort'],
     ],
-    environment: getViteEnvironment(stack),
+    environment: getSelectionEnvironment(stack),
   });
   await server.waitUntilReady(() => isPortInUse(stack.host, stack.ports.preview));
 }

@@ -1,0 +1,64 @@
+// `npm test -- [unit] [emulator] [screen] [browser]`: starts a test stack and runs the suites.
+import { availableParallelism } from 'node:os';
+import { getLocalStack } from '../dev/stack/localStack';
+import { findChromium } from '../dev/stack/prerequisites';
+import { startTestStack } from '../dev/stack/startTestStack';
+import { runSupervised } from '../dev/stack/Supervisor';
+import { runCommand } from './runCommand';
+
+// Tests mostly wait for the emulators, so two workers pay off on one core, and more than four don't.
+const WORKER_COUNT = Math.min(Math.max(availableParallelism(), 2), 4);
+
+const SUITES = [
+  {
+    name: 'unit',
+    command: 'vitest',
+    args: ['run', '--project=unit', `--maxWorkers=${WORKER_COUNT}`],
+  },
+  {
+    name: 'emulator',
+    command: 'vitest',
+    args: ['run', '--project=emulator', `--maxWorkers=${WORKER_COUNT}`],
+  },
+  { name: 'screen', command: 'jest', args: [`--maxWorkers=${WORKER_COUNT}`] },
+  {
+    name: 'browser',
+    command: 'playwright',
+    args: ['test', '--project=e2e', `--workers=${WORKER_COUNT}`],
+  },
+];
+
+function selectSuites(requestedNames: string[]) {
+  const suiteNames = SUITES.map(({ name }) => name);
+  const unknownName = requestedNames.find((name) => !suiteNames.includes(name));
+  if (unknownName !== undefined) {
+    throw new Error(`Unknown suite "${unknownName}". Expected ${suiteNames.join(', ')}.`);
+  }
+  return SUITES.filter(({ name }) => requestedNames.length === 0 || requestedNames.includes(name));
+}
+
+void runSupervised(async (supervisor) => {
+  const suites = selectSuites(process.argv.slice(2));
+  if (suites.some(({ name }) => name === 'browser')) {
+    // Fails now rather than after the other suites.
+    findChromium();
+  }
+  if (suites.some(({ name }) => name !== 'unit')) {
+    const stack = getLocalStack('test');
+    console.log(`Starting the test stack. Its logs are in ${stack.logDirectory}`);
+    await startTestStack(stack, supervisor);
+  }
+
+  const results = [];
+  for (const { name, command, args } of suites) {
+    const startMs = performance.now();
+    const hasPassed = await runCommand(command, args, supervisor.signal);
+    results.push({ name, hasPassed, seconds: Math.round((performance.now() - startMs) / 1000) });
+  }
+
+  console.log();
+  for (const { name, hasPassed, seconds } of results) {
+    console.log(`${name.padEnd(9)}${hasPassed ? 'passed' : 'FAILED'} in ${seconds} s`);
+  }
+  process.exitCode = results.every(({ hasPassed }) => hasPassed) ? 0 : 1;
+});
