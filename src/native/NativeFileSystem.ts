@@ -78,6 +78,10 @@ export class NativeFileSystem implements FileSystem {
     return Uint8Array.from(latin1Text, (character) => character.charCodeAt(0));
   }
 
+  readTextFile(path: string): Promise<string> {
+    return fs.readFile(path, 'utf8');
+  }
+
   async writeTextFile(path: string, text: string): Promise<void> {
     await fs.writeFile(path, text, 'utf8');
   }
