@@ -73,6 +73,8 @@ service cloud.firestore {
 
       match /revisions/{revisionId}/slides/{slideIndex} {
         allow read: if isOwner(get(/databases/$(database)/documents/decks/$(deckId)).data);
+        // A talk that is live keeps its slides when the deck is deleted.
+        allow read: if isOwner(get(/databases/$(database)/documents/retiredRevisions/$(revisionId)).data);
         allow update: if isOwner(resource.data)
           && changesOnly(['speakerNotes'])
           && isText(request.resource.data.speakerNotes, 0, 10000);

@@ -18,6 +18,7 @@ export const getSessionPath = (sessionId: string) => `sessions/${sessionId}`;
 export type SessionCollection =
   | 'activity'
   | 'audienceSamples'
+  | 'audienceTokens'
   | 'feedback'
   | 'metrics'
   | 'participants'

@@ -35,14 +35,6 @@ export const endSessionOperation = defineOperation({
   output: emptySchema,
 });
 
-/** Deletes an ended session with its results and questions. Its leads and recordings stay. */
-export const deleteSessionOperation = defineOperation({
-  name: 'deleteSession',
-  access: 'presenter',
-  input: sessionInputSchema,
-  output: emptySchema,
-});
-
 export const refreshAudienceCountOperation = defineOperation({
   name: 'refreshAudienceCount',
   access: 'presenter',

@@ -71,3 +71,8 @@ export async function countDocuments(query: Query, transaction?: Transaction): P
 export function deriveDocumentId(...parts: string[]): string {
   return createHash('sha256').update(JSON.stringify(parts)).digest('hex').slice(0, 32);
 }
+
+/** For a create that a concurrent repeat of the same request may have done already. */
+export function ignoreAlreadyExists(error: unknown): void {
+  if (!hasFirestoreStatus(error, FIRESTORE_STATUS.alreadyExists)) throw error;
+}

@@ -1,3 +1,12 @@
-import type { OperationHandlers } from '../core/implementOperation';
+import { getServerTimeOperation } from '@cuelight/domain/operations/projector';
+import { implementOperation, type OperationHandlers } from '../core/implementOperation';
+import { createPairingCode, pairProjector, unpairProjectors } from './pairProjector';
 
-export const operations: OperationHandlers = {};
+const getServerTime = implementOperation(getServerTimeOperation, () =>
+  Promise.resolve({ serverTimeMs: Date.now() }),
+);
+
+export const operations: OperationHandlers = {
+  presenter: [pairProjector, unpairProjectors],
+  audience: [createPairingCode, getServerTime],
+};

@@ -1,1 +1,7 @@
-export {};
+import { onSchedule } from 'firebase-functions/scheduler';
+import { sweepSessions } from './sweepSessions';
+
+export const sweepSessionsOnSchedule = onSchedule(
+  { schedule: 'every 10 minutes', timeoutSeconds: 540 },
+  sweepSessions,
+);

@@ -1,0 +1,70 @@
+import { getSessionPath } from '@cuelight/domain/firestorePaths';
+import type { LeaderboardEntry, Score } from '@cuelight/domain/pollRuns';
+import { sessionSchema, type Session } from '@cuelight/domain/sessions';
+import { getDocument } from '../core/documents';
+import { getAdminFirestore } from '../core/firebaseAdmin';
+import { hasAbusiveWords } from '../core/hasAbusiveWords';
+import { getDisplayNames } from '../sessions/participantNames';
+import { getSessionCollection } from '../sessions/sessionLookup';
+import { listResponses } from './listResponses';
+import { calculateScores } from './quizScores';
+import { getRun, listRuns, updateRuns } from './runDocuments';
+
+const LEADERBOARD_SIZE = 10;
+const VISIBLE_STUDENT_ID_LENGTH = 3;
+
+/** The whole room sees the leaderboard, so it shows no abusive name and no whole student id. */
+function getPublicName(session: Session, displayName: string | null): string | null {
+  if (displayName === null || hasAbusiveWords(displayName)) return null;
+  return session.identityRequirement === 'studentId'
+    ? `•••${displayName.slice(-VISIBLE_STUDENT_ID_LENGTH)}`
+    : displayName;
+}
+
+/** Scores from the responses each time, so a repeat cannot add points twice. */
+async function storeScores(sessionId: string, revealedRunIds: string[]): Promise<Score[]> {
+  const runs = await listRuns(sessionId);
+  const answeredRuns = await Promise.all(
+    runs
+      .filter((run) => run.isRevealed || revealedRunIds.includes(run.id))
+      .map(async (run) => ({ run, responses: await listResponses(sessionId, run.id) })),
+  );
+  const unnamedScores = calculateScores(answeredRuns);
+  const displayNames = await getDisplayNames(
+    sessionId,
+    unnamedScores.map(({ id }) => id),
+  );
+  const scores = unnamedScores.map((score) => ({
+    ...score,
+    displayName: displayNames.get(score.id) ?? null,
+  }));
+
+  const batch = getAdminFirestore().batch();
+  const scoresCollection = getSessionCollection(sessionId, 'scores');
+  for (const { id, ...fields } of scores) batch.set(scoresCollection.doc(id), fields);
+  await batch.commit();
+  return scores;
+}
+
+/** Scores closed quiz runs, then shows their correct choices and the leaderboard to the room. */
+export async function revealQuizRuns(sessionId: string, runIds: string[]): Promise<void> {
+  const scores = await storeScores(sessionId, runIds);
+  await getAdminFirestore().runTransaction(async (transaction) => {
+    const session = await getDocument(sessionSchema, getSessionPath(sessionId), transaction);
+    const runs = await Promise.all(runIds.map((runId) => getRun(sessionId, runId, transaction)));
+    const revealedRuns = runs.map((run) => ({
+      ...run,
+      isRevealed: true,
+      areResultsShown: run.areResultsShown || run.showResultsToAudience,
+    }));
+    const leaderboard = scores
+      .slice(0, LEADERBOARD_SIZE)
+      .map(({ id, score, rank, displayName }): LeaderboardEntry => ({
+        id,
+        score,
+        rank,
+        displayName: getPublicName(session, displayName),
+      }));
+    updateRuns(transaction, session, revealedRuns, { leaderboard });
+  });
+}

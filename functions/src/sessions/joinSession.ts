@@ -1,0 +1,133 @@
+import { OperationError } from '@cuelight/domain/errors';
+import { getSessionPath } from '@cuelight/domain/firestorePaths';
+import { joinSessionOperation } from '@cuelight/domain/operations/sessions';
+import {
+  participantSchema,
+  sessionSchema,
+  type Participant,
+  type Session,
+} from '@cuelight/domain/sessions';
+import { FieldValue, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
+import { LRUCache } from 'lru-cache';
+import { randomUUID } from 'node:crypto';
+import { coalesceRecount } from '../core/coalesceRecount';
+import { countDocuments, parseSnapshot } from '../core/documents';
+import { getAdminFirestore } from '../core/firebaseAdmin';
+import { implementOperation } from '../core/implementOperation';
+import { countPresentParticipants, recountAudience } from './audienceCounts';
+import { isPresent, queryRecentlySeen } from './presence';
+import {
+  assertSessionIsLive,
+  createUnknownCodeError,
+  findSessionIdByCode,
+  getSessionCollection,
+} from './sessionLookup';
+
+interface Joiner {
+  session: Session;
+  reference: DocumentReference;
+  participant: Participant | null;
+  waitingReference: DocumentReference;
+  isWaiting: boolean;
+}
+
+// Only a hint: it spares a room with free seats the count before the write.
+const fullSessionIds = new LRUCache<string, true>({ max: 1_000, ttl: 60_000 });
+
+async function readJoiner(code: string | null, participantId: string): Promise<Joiner> {
+  const sessionId = await findSessionIdByCode(code);
+  if (sessionId === null) throw createUnknownCodeError(code);
+
+  const firestore = getAdminFirestore();
+  const reference = getSessionCollection(sessionId, 'participants').doc(participantId);
+  const waitingReference = getSessionCollection(sessionId, 'waitingParticipants').doc(
+    participantId,
+  );
+  const [session, participant, waiting] = await firestore.getAll(
+    firestore.doc(getSessionPath(sessionId)),
+    reference,
+    waitingReference,
+  );
+  if (!session?.exists) throw createUnknownCodeError(code);
+  return {
+    session: parseSnapshot(sessionSchema, session),
+    reference,
+    participant: participant?.exists ? parseSnapshot(participantSchema, participant) : null,
+    waitingReference,
+    isWaiting: waiting?.exists === true,
+  };
+}
+
+/**
+ * Writes the participant, counts the room as of that write, and undoes the write if the count is
+ * past the limit. Each joiner sees a different count, so no counter or lock is needed.
+ */
+async function tryToAdmit(
+  { session, reference, participant }: Joiner,
+  displayName: string | null,
+): Promise<boolean> {
+  const { id: sessionId, audienceLimit } = session;
+  if (
+    fullSessionIds.has(sessionId) &&
+    (await countPresentParticipants(sessionId)) >= audienceLimit
+  ) {
+    return false;
+  }
+
+  const now = FieldValue.serverTimestamp();
+  const { writeTime } = await (participant
+    ? reference.update({ displayName, lastSeenAt: now })
+    : reference.set({ displayName, isBlocked: false, joinedAt: now, lastSeenAt: now }));
+  const presentCount = await getAdminFirestore().runTransaction(
+    (transaction) => countDocuments(queryRecentlySeen(sessionId, 'participants'), transaction),
+    { readOnly: true, readTime: writeTime },
+  );
+  if (presentCount >= audienceLimit) fullSessionIds.set(sessionId, true);
+  if (presentCount <= audienceLimit) return true;
+
+  await (participant
+    ? reference.update({ lastSeenAt: Timestamp.fromMillis(participant.lastSeenAt) })
+    : reference.delete());
+  return false;
+}
+
+async function admitOrRefuse(joiner: Joiner, displayName: string | null): Promise<void> {
+  const { session, waitingReference, isWaiting } = joiner;
+  const isAdmitted = await tryToAdmit(joiner, displayName);
+  if (!isAdmitted) await waitingReference.set({ lastSeenAt: FieldValue.serverTimestamp() });
+  else if (isWaiting) await waitingReference.delete();
+
+  if (isAdmitted || !isWaiting) {
+    await coalesceRecount({
+      counterId: `audience/${session.id}`,
+      eventId: randomUUID(),
+      commitTimeMs: Date.now(),
+      recount: () => recountAudience(session),
+    });
+  }
+  if (!isAdmitted) {
+    throw new OperationError('sessionFull', `audienceLimit ${session.audienceLimit} is reached`);
+  }
+}
+
+export const joinSession = implementOperation(joinSessionOperation, async (input, caller) => {
+  const joiner = await readJoiner(input.code, caller.uid);
+  const { session, participant, reference } = joiner;
+  assertSessionIsLive(session);
+
+  const isBlocked = participant?.isBlocked ?? false;
+  const storedName = participant?.displayName ?? null;
+  const displayName = isBlocked ? storedName : (input.displayName ?? storedName);
+
+  if (!isBlocked) {
+    if (session.identityRequirement !== 'none' && displayName === null) {
+      const message = `identityRequirement is ${session.identityRequirement}, displayName is null`;
+      throw new OperationError('identityRequired', message);
+    }
+    // Someone who is still present keeps their seat, so a reload works in a full room.
+    await (participant && isPresent(participant)
+      ? reference.update({ displayName, lastSeenAt: FieldValue.serverTimestamp() })
+      : admitOrRefuse(joiner, displayName));
+  }
+  return { sessionId: session.id, displayName, isBlocked, serverTimeMs: Date.now() };
+});
