@@ -6,7 +6,9 @@ const SHUTDOWN_TIMEOUT_MS = 5_000;
 async function main(): Promise<void> {
   const configuration = parseConfiguration(process.env);
   const server = await startMediaServer(configuration);
-  console.log(`Media server listening on ${configuration.host}:${configuration.port}`);
+  const address = server.address();
+  const port = typeof address === 'object' ? address?.port : configuration.port;
+  console.log(`Media server listening on ${configuration.host}:${port}`);
 
   process.once('SIGTERM', () => {
     server.close();

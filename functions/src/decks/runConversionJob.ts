@@ -81,10 +81,8 @@ function getConversionError(error: unknown): ConversionError {
   return isServerFault ? 'converterUnavailable' : 'conversionFailed';
 }
 
-/** Idempotent: of all calls for one `jobId`, one converts. The import ends `ready` or `failed`. */
-export async function runConversionJob(jobId: string): Promise<void> {
-  const job = await claimJob(jobId);
-  if (job === null) return;
+/** Ends the import as `ready` or `failed`. */
+export async function runClaimedJob(job: ConversionJob): Promise<void> {
   try {
     const result = await convertAndPublishSlides(job);
     if (result.status === 'ready') {
@@ -99,4 +97,10 @@ export async function runConversionJob(jobId: string): Promise<void> {
   }
   // Removes the replaced revision, or what this job stored after its import was cancelled.
   await releaseUnpinnedRevisions(job.ownerId, job.deckId);
+}
+
+/** Idempotent: of all calls for one `jobId`, one converts. */
+export async function runConversionJob(jobId: string): Promise<void> {
+  const job = await claimJob(jobId);
+  if (job !== null) await runClaimedJob(job);
 }
