@@ -10,7 +10,7 @@ import { getLocalStack, PROJECT_DIRECTORY, type LocalStack } from '../dev/stack/
 import { listMissingOptionalPrograms } from '../dev/stack/prerequisites';
 import { prepareStack, startBackend } from '../dev/stack/startBackend';
 import { startMetro } from '../dev/stack/startMetro';
-import { startPreviewServer } from '../dev/stack/startPreviewServer';
+import { servePreviewSource } from '../dev/stack/previewServers';
 import { runSupervised } from '../dev/stack/Supervisor';
 import { watchFunctions, watchWeb } from '../dev/stack/watchers';
 import { runCommand } from './runCommand';
@@ -70,7 +70,7 @@ void runSupervised(async (supervisor) => {
   await Promise.all([
     startBackend(stack, supervisor),
     watchWeb(stack, supervisor),
-    startPreviewServer(stack, supervisor),
+    servePreviewSource(stack, supervisor),
     startMetro(stack, supervisor),
   ]);
 

@@ -2,7 +2,7 @@ import { buildPreview, buildWeb } from './builds';
 import { convertSampleSlides } from './convertSampleSlides';
 import type { LocalStack } from './localStack';
 import { prepareStack, startBackend } from './startBackend';
-import { startPreviewServer } from './startPreviewServer';
+import { servePreviewBuild } from './previewServers';
 import type { Supervisor } from './Supervisor';
 
 function throwError(error: unknown): never {
@@ -18,7 +18,7 @@ export async function startTestStack(
   await prepareStack(stack);
   await Promise.all([
     startBackend(stack, supervisor),
-    startPreviewServer(stack, supervisor),
+    servePreviewBuild(stack),
     ...[buildWeb, buildPreview, convertSampleSlides].map((build) =>
       build(stack).catch(onBuildError),
     ),
