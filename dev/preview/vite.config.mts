@@ -21,6 +21,7 @@ export default defineConfig(({ command }) => {
   const reactNativeGlobals = { global: 'globalThis', __DEV__: String(command === 'serve') };
   return {
     root: import.meta.dirname,
+    cacheDir: process.env.CUELIGHT_VITE_CACHE_DIRECTORY,
     plugins: [react()],
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

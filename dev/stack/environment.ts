@@ -38,5 +38,9 @@ export function getAdminEnvironment(stack: LocalStack): Record<string, string> {
 
 /** Tells a child process, such as Vite or the seed, which stack it belongs to. */
 export function getSelectionEnvironment(stack: LocalStack): Record<string, string> {
-  return { CUELIGHT_HOST: stack.host, CUELIGHT_PORT_OFFSET: String(stack.portOffset) };
+  return {
+    CUELIGHT_HOST: stack.host,
+    CUELIGHT_PORT_OFFSET: String(stack.portOffset),
+    CUELIGHT_VITE_CACHE_DIRECTORY: stack.viteCacheDirectory,
+  };
 }

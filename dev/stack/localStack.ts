@@ -34,6 +34,8 @@ export function getLocalStack(purpose: StackPurpose, host = LOOPBACK_HOST) {
     webDirectory: path.join(directory, 'web'),
     previewDirectory: path.join(directory, 'preview'),
     sampleSlidesDirectory: path.join(directory, 'sample-slides'),
+    // Vite allows one process per command and cache, so stacks cannot share the default one.
+    viteCacheDirectory: path.join(directory, 'node_modules', '.vite'),
     logDirectory: path.join(directory, 'logs'),
     dataDirectory: path.join(directory, 'data'),
     mediaDirectory: path.join(directory, 'data', 'media'),

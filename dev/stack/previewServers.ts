@@ -7,7 +7,7 @@ import type { LocalStack } from './localStack';
 import { isPortInUse } from './ports';
 import type { Supervisor } from './Supervisor';
 
-/** Serves the preview from source, with hot reloading. Vite allows one such server per checkout. */
+/** Serves the preview from source, with hot reloading. */
 export async function servePreviewSource(stack: LocalStack, supervisor: Supervisor) {
   const server = supervisor.startProcess(stack, {
     name: 'preview',

@@ -25,6 +25,7 @@ const config = createWebBuildConfig({
 
 export default defineConfig({
   ...config,
+  cacheDir: process.env.CUELIGHT_VITE_CACHE_DIRECTORY,
   plugins: [config.plugins, developmentEntriesPlugin()],
   define: { ...config.define, STACK_ADDRESSES: JSON.stringify(addresses) },
 });
