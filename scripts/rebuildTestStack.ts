@@ -21,13 +21,13 @@ async function reloadFunctions(stack: LocalStack): Promise<void> {
   }
 }
 
-const BUILDS = new Map([
+const BUILDS = new Map<string, typeof buildWeb>([
   ['functions', reloadFunctions],
   ['web', buildWeb],
   ['preview', buildPreview],
 ]);
 
-void runSupervised(async () => {
+void runSupervised(async ({ signal }) => {
   const stack = getLocalStack('test');
   await assertStackIsRunning();
   const requestedTargets = process.argv.slice(2);
@@ -36,7 +36,7 @@ void runSupervised(async () => {
     if (!build) {
       throw new Error(`Unknown target "${target}". Expected ${[...BUILDS.keys()].join(', ')}.`);
     }
-    await build(stack);
+    await build(stack, signal);
     console.log(`Rebuilt ${target}.`);
   }
 });

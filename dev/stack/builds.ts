@@ -45,23 +45,19 @@ export function getWebBuildArguments(stack: LocalStack): string[] {
   return ['build', '--config', 'dev/web/vite.config.ts', '--outDir', stack.webDirectory];
 }
 
-async function runVite(stack: LocalStack, args: string[]): Promise<void> {
+async function runVite(stack: LocalStack, args: string[], signal: AbortSignal): Promise<void> {
   await promisify(execFile)(VITE_PATH, [...args, '--logLevel', 'error'], {
     cwd: PROJECT_DIRECTORY,
+    signal,
     env: { ...process.env, ...getSelectionEnvironment(stack) },
   });
 }
 
-export function buildWeb(stack: LocalStack): Promise<void> {
-  return runVite(stack, getWebBuildArguments(stack));
+export function buildWeb(stack: LocalStack, signal: AbortSignal): Promise<void> {
+  return runVite(stack, getWebBuildArguments(stack), signal);
 }
 
-export function buildPreview(stack: LocalStack): Promise<void> {
-  return runVite(stack, [
-    'build',
-    '--config',
-    PREVIEW_CONFIG_PATH,
-    '--outDir',
-    stack.previewDirectory,
-  ]);
+export function buildPreview(stack: LocalStack, signal: AbortSignal): Promise<void> {
+  const args = ['build', '--config', PREVIEW_CONFIG_PATH, '--outDir', stack.previewDirectory];
+  return runVite(stack, args, signal);
 }

@@ -20,7 +20,7 @@ export async function startTestStack(
     startBackend(stack, supervisor),
     servePreviewBuild(stack),
     ...[buildWeb, buildPreview, convertSampleSlides].map((build) =>
-      build(stack).catch(onBuildError),
+      build(stack, supervisor.signal).catch(onBuildError),
     ),
   ]);
 }
