@@ -50,6 +50,8 @@ export type ConversionMessage = ProgressMessage | { type: 'outcome'; outcome: Co
 /** What a PPTX or Keynote file says about one slide that is shown. */
 export interface SourceSlide {
   speakerNotes: string;
+  /** PPTX only: the text of all shapes in logical order. */
+  text?: string;
   /** Keynote only: what the rendered page is checked against and replaced with. */
   reference?: SlideReference;
 }

@@ -7,6 +7,8 @@ import { join } from 'node:path';
  * requested font wins where it is installed.
  */
 const FONT_SUBSTITUTIONS = [
+  // A condensed style of any family needs a narrow substitute.
+  ['Condensed', 'Liberation Sans Narrow'],
   // Metric-compatible
   ['Arial Narrow', 'Liberation Sans Narrow'],
   ['Arial', 'Liberation Sans'],
@@ -25,7 +27,13 @@ const FONT_SUBSTITUTIONS = [
   ['Monaco', 'DejaVu Sans Mono'],
   ['Consolas', 'Liberation Mono'],
   ['Lucida Console', 'Liberation Mono'],
-  ['Mono', 'Liberation Mono'],
+  ['Andale Mono', 'Liberation Mono'],
+  ['Cascadia', 'Liberation Mono'],
+  ['Fira Code', 'Liberation Mono'],
+  ['JetBrains Mono', 'Liberation Mono'],
+  ['Roboto Mono', 'Liberation Mono'],
+  ['SF Mono', 'Liberation Mono'],
+  ['Source Code', 'Liberation Mono'],
   ['Verdana', 'DejaVu Sans'],
   ['Aptos', 'Carlito'],
   ['Candara', 'Carlito'],
@@ -34,7 +42,6 @@ const FONT_SUBSTITUTIONS = [
   ['Lato', 'Carlito'],
   ['Myriad', 'Carlito'],
   ['Tw Cen', 'Carlito'],
-  ['Condensed', 'Liberation Sans Narrow'],
   ['Impact', 'Liberation Sans Narrow'],
   ['Avenir', 'Liberation Sans'],
   ['Franklin Gothic', 'Liberation Sans'],

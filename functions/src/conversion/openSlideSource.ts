@@ -4,7 +4,8 @@ import { assertPageCount, DeckConversionError } from './DeckConversionError';
 import { detectContainer } from './detectContainer';
 import { exportToPdf, LibreOfficeMissingError } from './exportToPdf';
 import { writeFontConfiguration } from './fontSubstitutions';
-import { hasLostContent } from './keynote/compareSlideImages';
+import { getLogicalText } from './getLogicalText';
+import { hasLostContent } from './keynote/hasLostContent';
 import { PdfDocument } from './pdf/PdfDocument';
 import { type Bitmap, decodeImage, LONG_EDGE_PIXELS } from './slideImages';
 
@@ -54,8 +55,9 @@ function combineWithExport(deck: DeckContent, exported: SlideSource): SlideSourc
     );
   }
   const renderSlide = async (index: number): Promise<RenderedSlide> => {
-    const { speakerNotes = '', reference } = deck.slides[index] ?? {};
-    const slide = { ...(await exported.renderSlide(index)), speakerNotes };
+    const { text = '', speakerNotes = '', reference } = deck.slides[index] ?? {};
+    const page = await exported.renderSlide(index);
+    const slide = { ...page, text: getLogicalText(page.text, text), speakerNotes };
     if (!reference || !(await hasLostContent(slide.bitmap, reference))) {
       return slide;
     }

@@ -8,6 +8,7 @@ export const OBJECT_TYPES = {
   slide: 5,
   note: 15,
   textStorage: 2001,
+  textShape: 2011,
   movie: 3007,
   group: 3008,
   chart: 5021,
@@ -45,11 +46,11 @@ const { root } = parse(`
   message PackageMetadata { repeated DataFile dataFiles = 4; }
 `);
 
-const reference = z.object({ id: z.number() });
-const references = z.array(reference);
-const bytes = z.custom<Uint8Array>((value) => value instanceof Uint8Array);
+export const referenceSchema = z.object({ id: z.number() });
+const referenceListSchema = z.array(referenceSchema);
+export const bytesSchema = z.custom<Uint8Array>((value) => value instanceof Uint8Array);
 
-export type Reference = z.infer<typeof reference>;
+export type Reference = z.infer<typeof referenceSchema>;
 
 export const messageInfoCodec = createCodec(
   root.lookupType('MessageInfo'),
@@ -58,44 +59,52 @@ export const messageInfoCodec = createCodec(
 
 export const archiveInfoCodec = createCodec(
   root.lookupType('ArchiveInfo'),
-  z.object({ id: z.number(), messageInfos: z.array(bytes) }),
+  z.object({ id: z.number(), messageInfos: z.array(bytesSchema) }),
 );
 
 export const showCodec = createCodec(
   root.lookupType('Show'),
-  z.object({ slideTree: z.object({ rootNode: reference.optional(), nodes: references }) }),
+  z.object({
+    slideTree: z.object({ rootNode: referenceSchema.optional(), nodes: referenceListSchema }),
+  }),
 );
 
 export const slideNodeCodec = createCodec(
   root.lookupType('SlideNode'),
   z.object({
-    children: references,
-    slide: reference.optional(),
+    children: referenceListSchema,
+    slide: referenceSchema.optional(),
     isSkipped: z.boolean().default(false),
-    thumbnails: references,
+    thumbnails: referenceListSchema,
   }),
 );
 
 export const slideCodec = createCodec(
   root.lookupType('Slide'),
   z.object({
-    builds: references,
-    drawables: references,
-    master: reference.optional(),
-    note: reference.optional(),
-    taggedPlaceholders: z.array(z.object({ drawable: reference })),
-    drawableOrder: references,
+    builds: referenceListSchema,
+    drawables: referenceListSchema,
+    master: referenceSchema.optional(),
+    note: referenceSchema.optional(),
+    taggedPlaceholders: z.array(z.object({ drawable: referenceSchema })),
+    drawableOrder: referenceListSchema,
   }),
 );
 
-export const noteCodec = createCodec(root.lookupType('Note'), z.object({ textStorage: reference }));
+export const noteCodec = createCodec(
+  root.lookupType('Note'),
+  z.object({ textStorage: referenceSchema }),
+);
 
 export const textStorageCodec = createCodec(
   root.lookupType('TextStorage'),
-  z.object({ text: z.array(z.string()), smartFields: bytes.optional() }),
+  z.object({ text: z.array(z.string()), smartFields: bytesSchema.optional() }),
 );
 
-export const groupCodec = createCodec(root.lookupType('Group'), z.object({ children: references }));
+export const groupCodec = createCodec(
+  root.lookupType('Group'),
+  z.object({ children: referenceListSchema }),
+);
 
 export const packageMetadataCodec = createCodec(
   root.lookupType('PackageMetadata'),

@@ -2,6 +2,7 @@ import type { Archive } from '../archive/readArchive';
 import type { DeckContent } from '../conversionTypes';
 import { assertPageCount, DeckConversionError } from '../DeckConversionError';
 import { readEmbeddedImage } from './embeddedImages';
+import { fixTextBoxSizes } from './fixTextBoxSizes';
 import { IwaIndex } from './IwaIndex';
 import {
   groupCodec,
@@ -14,6 +15,8 @@ import {
   slideNodeCodec,
   textStorageCodec,
 } from './iwaMessages';
+
+const SOFT_LINE_BREAK = '\u2028';
 
 interface SlideNode extends Reference {
   slide: Reference;
@@ -82,11 +85,18 @@ function removeMasterPlaceholders(index: IwaIndex, master: Reference): void {
   });
 }
 
-/** LibreOffice draws links in navy and on one line, which hides them on a dark slide. */
-function removeHyperlinks(index: IwaIndex): void {
+/**
+ * LibreOffice draws links in navy, which hides them on a dark slide, and joins the lines around a
+ * soft line break. Styles address the text by offset, so its length must not change.
+ */
+function simplifyText(index: IwaIndex): void {
   for (const storage of index.findByType(OBJECT_TYPES.textStorage)) {
-    if (index.read(storage, textStorageCodec).smartFields) {
-      index.update(storage, textStorageCodec, { smartFields: undefined });
+    const { text, smartFields } = index.read(storage, textStorageCodec);
+    if (smartFields || text.some((part) => part.includes(SOFT_LINE_BREAK))) {
+      index.update(storage, textStorageCodec, {
+        text: text.map((part) => part.replaceAll(SOFT_LINE_BREAK, '\n')),
+        smartFields: undefined,
+      });
     }
   }
 }
@@ -128,7 +138,8 @@ export async function readIwaDeck(archive: Archive): Promise<DeckContent> {
   }
 
   replaceSlideTree(index, show, visibleNodes);
-  removeHyperlinks(index);
+  simplifyText(index);
+  fixTextBoxSizes(index);
   index.saveChanges(archive);
   return deck;
 }

@@ -92,7 +92,10 @@ export async function readPptx(archive: Archive): Promise<DeckContent> {
       continue;
     }
     const relationships = await readRelationships(archive, partName);
-    deck.slides.push({ speakerNotes: await readSpeakerNotes(archive, relationships) });
+    deck.slides.push({
+      text: getParagraphText(slide),
+      speakerNotes: await readSpeakerNotes(archive, relationships),
+    });
     assertPageCount(deck.slides.length);
     deck.hasVideos ||= hasAnyElement(slide, VIDEO_ELEMENTS);
     deck.hasAnimations ||=
