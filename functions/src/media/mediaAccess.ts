@@ -11,12 +11,14 @@ import {
 } from '@cuelight/domain/operations/media';
 import { implementOperation } from '../core/implementOperation';
 import { authorizeSourceUpload } from '../decks/authorizeSourceUpload';
+import { authorizeAudioUpload } from '../recordings/authorizeAudioUpload';
 import { deleteMediaPrefix, getMediaFileSize } from './mediaClient';
 import { createDownloadToken, createUploadToken } from './mediaTokens';
 import type { UploadAuthorizer } from './UploadAuthorizer';
 
 const UPLOAD_AUTHORIZERS: Partial<Record<MediaCollection, UploadAuthorizer>> = {
   decks: authorizeSourceUpload,
+  recordings: authorizeAudioUpload,
 };
 
 function parseOwnedPath(path: string, uid: string): ParsedMediaPath {
