@@ -27,6 +27,7 @@ interface FailureProps {
   error: unknown;
   title?: string;
   onRetry: () => void;
+  secondaryAction?: ButtonProps;
 }
 
 type StatusPlaceholderProps =
@@ -46,7 +47,7 @@ export function StatusPlaceholder(props: StatusPlaceholderProps) {
   }
 }
 
-function Failure({ error, title, onRetry }: FailureProps) {
+function Failure({ error, title, onRetry, secondaryAction }: FailureProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOffline = isNetworkError(error);
@@ -57,6 +58,7 @@ function Failure({ error, title, onRetry }: FailureProps) {
       title={title ?? t(isOffline ? 'noConnection' : 'loadFailed')}
       message={getErrorMessage(error)}
       primaryAction={{ label: t('tryAgain'), onPress: () => onRetry() }}
+      secondaryAction={secondaryAction}
     />
   );
 }

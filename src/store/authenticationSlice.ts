@@ -8,9 +8,11 @@ export interface CurrentUser {
 interface AuthenticationState {
   /** The last user that Auth reported. It lets the app open without waiting for the network. */
   currentUser: CurrentUser | null;
+  /** The account whose password a sign-in link removed, until its owner has been told. */
+  emailWithRemovedPassword: string | null;
 }
 
-const initialState: AuthenticationState = { currentUser: null };
+const initialState: AuthenticationState = { currentUser: null, emailWithRemovedPassword: null };
 
 export const authenticationSlice = createSlice({
   name: 'authentication',
@@ -20,7 +22,10 @@ export const authenticationSlice = createSlice({
     switchUser(state, action: PayloadAction<CurrentUser | null>) {
       state.currentUser = action.payload;
     },
+    setEmailWithRemovedPassword(state, action: PayloadAction<string | null>) {
+      state.emailWithRemovedPassword = action.payload;
+    },
   },
 });
 
-export const { switchUser } = authenticationSlice.actions;
+export const { switchUser, setEmailWithRemovedPassword } = authenticationSlice.actions;

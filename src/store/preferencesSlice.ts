@@ -1,6 +1,8 @@
 import type { Language } from '@cuelight/domain/languages';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { switchUser } from './authenticationSlice';
+
 export type AppearancePreference = 'system' | 'light' | 'dark';
 
 interface PreferencesState {
@@ -29,6 +31,11 @@ export const preferencesSlice = createSlice({
     completeIntroduction(state) {
       state.hasSeenIntroduction = true;
     },
+  },
+  extraReducers: (builder) => {
+    builder.addCase(switchUser, (state) => {
+      state.hasSeenIntroduction = true;
+    });
   },
 });
 

@@ -2,14 +2,15 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { authenticationSlice, switchUser } from './authenticationSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { remoteSlice } from './remoteSlice';
 
-const combinedReducer = combineSlices(authenticationSlice, preferencesSlice);
+const combinedReducer = combineSlices(authenticationSlice, preferencesSlice, remoteSlice);
 
 export type RootState = ReturnType<typeof combinedReducer>;
 
 /** The slices that outlast a sign-out. Every other slice belongs to the signed-in account. */
-function selectDeviceState({ preferences }: RootState): Partial<RootState> {
-  return { preferences };
+function selectDeviceState({ authentication, preferences }: RootState): Partial<RootState> {
+  return { authentication, preferences };
 }
 
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {

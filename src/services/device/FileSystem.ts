@@ -61,6 +61,8 @@ export interface FileSystem {
 
   /** Resolves to fewer than `length` bytes at the end of the file. */
   readRange(range: FileRange): Promise<Uint8Array>;
+  /** Reads UTF-8. Rejects if the file is missing. */
+  readTextFile(path: string): Promise<string>;
   /** Writes UTF-8, replacing any existing file. The directory must exist. */
   writeTextFile(path: string, text: string): Promise<void>;
 

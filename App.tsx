@@ -1,0 +1,71 @@
+import type { InitialState } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+
+import { CrashNotice } from './src/components/CrashNotice';
+import { ColorSchemeProvider } from './src/contexts/ColorSchemeProvider';
+import { DependenciesProvider } from './src/contexts/DependenciesProvider';
+import { LocalizationProvider } from './src/contexts/LocalizationProvider';
+import { QueryCacheProvider } from './src/contexts/QueryCacheProvider';
+import { ReducedMotionProvider } from './src/contexts/ReducedMotionProvider';
+import { ToastProvider } from './src/contexts/ToastProvider';
+import type { AppDependencies } from './src/dependencies';
+import { getDeviceLocale, selectLanguage } from './src/localization/selectLanguage';
+import { AppNavigation } from './src/navigation/AppNavigation';
+import { createAppStore } from './src/store/createAppStore';
+import { useAppSelector } from './src/store/hooks';
+
+interface AppProps {
+  dependencies: AppDependencies;
+  /** The screens that a signed-in user starts on. The default is the Library. */
+  initialNavigationState?: InitialState;
+}
+
+export function App({ dependencies, initialNavigationState }: AppProps) {
+  const [{ store, persistor }] = useState(createAppStore);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <DependenciesProvider dependencies={dependencies}>
+          <StoreProvider store={store}>
+            <PersistGate persistor={persistor}>
+              <QueryCacheProvider>
+                <PreferenceProviders>
+                  <ErrorBoundary FallbackComponent={CrashNotice}>
+                    <ToastProvider>
+                      <AppNavigation initialState={initialNavigationState} />
+                    </ToastProvider>
+                  </ErrorBoundary>
+                </PreferenceProviders>
+              </QueryCacheProvider>
+            </PersistGate>
+          </StoreProvider>
+        </DependenciesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function PreferenceProviders({ children }: { children: ReactNode }) {
+  const appearance = useAppSelector((state) => state.preferences.appearance);
+  const storedLanguage = useAppSelector((state) => state.preferences.language);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+
+  return (
+    <LocalizationProvider language={selectLanguage(storedLanguage, getDeviceLocale())}>
+      <ColorSchemeProvider scheme={appearance === 'system' ? systemScheme : appearance}>
+        <ReducedMotionProvider>{children}</ReducedMotionProvider>
+      </ColorSchemeProvider>
+    </LocalizationProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,25 @@
+import type { SharedFile, SharedLink, ShareSheet } from '../../../src/services/device/ShareSheet';
+import type { BrowserFileSystem } from './BrowserFileSystem';
+
+/** Desktop browsers have no share sheet, so text is offered for copying and files download. */
+export class BrowserShareSheet implements ShareSheet {
+  constructor(private readonly fileSystem: BrowserFileSystem) {}
+
+  async shareText(text: string): Promise<void> {
+    window.prompt('On a phone, the share sheet opens with:', text);
+  }
+
+  shareLink({ url }: SharedLink): Promise<void> {
+    return this.shareText(url);
+  }
+
+  async shareFile({ path, mimeType }: SharedFile): Promise<void> {
+    const file = await this.fileSystem.readFile(path);
+    // A copy, because the app may delete the file before the download has read it.
+    const content = new Blob([await file.arrayBuffer()], { type: mimeType });
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(content);
+    link.download = file.name;
+    link.click();
+  }
+}

@@ -1,0 +1,64 @@
+// Adapters that map directly onto one browser API.
+import type { Clipboard } from '../../../src/services/device/Clipboard';
+import type { EmbeddedVideoPlayerProps } from '../../../src/services/device/EmbeddedVideoPlayer';
+import type { Haptics } from '../../../src/services/device/Haptics';
+import type { MicrophonePermission } from '../../../src/services/device/MicrophonePermission';
+import type { NetworkMonitor } from '../../../src/services/device/NetworkMonitor';
+import type { WakeLock } from '../../../src/services/device/WakeLock';
+
+const VIBRATION_DURATION_MS = 10;
+const IFRAME_STYLE = { width: '100%', height: '100%', border: 0 };
+
+export const browserClipboard: Clipboard = {
+  copyText: (text) => navigator.clipboard.writeText(text),
+};
+
+export const browserHaptics: Haptics = {
+  play() {
+    if ('vibrate' in navigator && navigator.userActivation.hasBeenActive) {
+      navigator.vibrate(VIBRATION_DURATION_MS);
+    }
+  },
+};
+
+export const browserNetworkMonitor: NetworkMonitor = {
+  isOnline: () => navigator.onLine,
+  subscribe(listener) {
+    const notifyListener = () => listener(navigator.onLine);
+    window.addEventListener('online', notifyListener);
+    window.addEventListener('offline', notifyListener);
+    return () => {
+      window.removeEventListener('online', notifyListener);
+      window.removeEventListener('offline', notifyListener);
+    };
+  },
+};
+
+export const browserWakeLock: WakeLock = {
+  acquire() {
+    const sentinel = navigator.wakeLock.request('screen').catch((error: unknown) => {
+      console.warn('The browser refused a screen wake lock', error);
+    });
+    return () => void sentinel.then((lock) => lock?.release());
+  },
+};
+
+export const browserMicrophonePermission: MicrophonePermission = {
+  async request() {
+    try {
+      const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
+      stream.getTracks().forEach((track) => track.stop());
+      return 'granted';
+    } catch (error) {
+      const isRefused = error instanceof DOMException && error.name === 'NotAllowedError';
+      return isRefused ? 'blocked' : 'unavailable';
+    }
+  },
+  async openSettings() {
+    window.alert('On a phone, the system settings open. Here, use the site settings.');
+  },
+};
+
+export function IframeVideoPlayer({ embedUrl, title }: EmbeddedVideoPlayerProps) {
+  return <iframe src={embedUrl} title={title} allow="autoplay; fullscreen" style={IFRAME_STYLE} />;
+}

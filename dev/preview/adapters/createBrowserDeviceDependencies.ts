@@ -1,0 +1,29 @@
+import type { DeviceDependencies } from '../../../src/dependencies';
+import { BrowserChartImageCapture } from './BrowserChartImageCapture';
+import { BrowserDocumentPicker } from './BrowserDocumentPicker';
+import {
+  browserClipboard,
+  browserHaptics,
+  browserMicrophonePermission,
+  browserNetworkMonitor,
+  browserWakeLock,
+  IframeVideoPlayer,
+} from './browserFeatures';
+import { BrowserFileSystem } from './BrowserFileSystem';
+import { BrowserShareSheet } from './BrowserShareSheet';
+
+export function createBrowserDeviceDependencies(): DeviceDependencies {
+  const fileSystem = new BrowserFileSystem();
+  return {
+    chartImageCapture: new BrowserChartImageCapture(fileSystem),
+    clipboard: browserClipboard,
+    documentPicker: new BrowserDocumentPicker(fileSystem),
+    fileSystem,
+    haptics: browserHaptics,
+    microphonePermission: browserMicrophonePermission,
+    networkMonitor: browserNetworkMonitor,
+    shareSheet: new BrowserShareSheet(fileSystem),
+    wakeLock: browserWakeLock,
+    EmbeddedVideoPlayer: IframeVideoPlayer,
+  };
+}
