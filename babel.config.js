@@ -1,5 +1,11 @@
+const appVariableNames = require('./appVariableNames.json');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod 4 uses `export * as`, which the preset does not transform.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  plugins: [
+    // zod 4 uses `export * as`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    // The production configuration that index.js reads. No other variable reaches a bundle.
+    ['transform-inline-environment-variables', { include: appVariableNames }],
+  ],
 };

@@ -2,6 +2,7 @@
 import { mkdir, readFile, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import * as z from 'zod';
+import appVariableNames from '../appVariableNames.json';
 import { PROJECT_DIRECTORY } from '../dev/stack/localStack';
 import { runSupervised } from '../dev/stack/Supervisor';
 import { findBundleLeaks, type BundledModule } from './findBundleLeaks';
@@ -55,6 +56,12 @@ void runSupervised(async ({ signal }) => {
   const compilerArguments = ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath];
   if (!(await runCommand(HERMES_COMPILER_PATH, compilerArguments, signal))) {
     throw new Error(`Hermes could not compile ${bundlePath}.`);
+  }
+  const unsetNames = appVariableNames.filter((name) => !process.env[name]);
+  if (unsetNames.length > 0) {
+    console.warn(
+      `This bundle will refuse to start, because these were not set: ${unsetNames.join(', ')}`,
+    );
   }
   const { size } = await stat(bytecodePath);
   console.log(

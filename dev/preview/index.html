@@ -8,7 +8,6 @@
     <link rel="stylesheet" href="./preview.css" />
   </head>
   <body>
-    <div id="root"></div>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -19,7 +19,7 @@ interface SampleSlide {
 export const SAMPLE_SLIDES: SampleSlide[] = [
   {
     draw: (canvas) =>
-      drawCover(canvas, ['Ship smaller,', 'ship sooner'], 'Two years of daily releases'),
+      drawCover(canvas, ['Ship smaller,', 'ship sooner'], 'A year of ever smaller releases'),
     speakerNotes: 'Welcome everyone. Leave the join code up until the room has settled.',
   },
   {
@@ -29,7 +29,14 @@ export const SAMPLE_SLIDES: SampleSlide[] = [
   },
   {
     draw: (canvas) =>
-      drawBarChart(canvas, 'Releases per week', { Q1: 2, Q2: 3, Q3: 5, Q4: 8, Q5: 12, Q6: 17 }),
+      drawBarChart(canvas, 'Releases per week', {
+        Jan: 2,
+        Mar: 3,
+        May: 5,
+        Jul: 8,
+        Sep: 12,
+        Nov: 17,
+      }),
     speakerNotes: 'Pause on the last bar. Ask the room before you explain the jump.',
   },
   {

@@ -5,7 +5,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { getPreviewSignInUrl } from '../../../dev/preview/signInUrl';
+import { getPreviewLaunchUrl, type LaunchOptions } from '../../../dev/preview/launchOptions';
 import { closeClients } from '../clients';
 import type { Account } from '../presenters';
 import { testStack } from '../testStack';
@@ -18,7 +18,10 @@ interface Fixtures {
   /** Opens a path on Hosting, or a full URL, as a new device: a context with its own storage. */
   openWebPage(url: string, options?: BrowserContextOptions): Promise<Page>;
   /** Opens the phone app's preview as a new device, signed in to `account` if there is one. */
-  openApp(account?: Account, options?: BrowserContextOptions): Promise<Page>;
+  openApp(
+    account?: Account,
+    options?: BrowserContextOptions & Pick<LaunchOptions, 'route'>,
+  ): Promise<Page>;
   clientCleanup: undefined;
 }
 
@@ -46,9 +49,11 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   openApp: ({ openWebPage }, provide) =>
-    provide((account, options) => {
-      const { previewUrl } = testStack;
-      return openWebPage(account ? getPreviewSignInUrl(previewUrl, account) : previewUrl, options);
+    provide(async (account, { route, ...contextOptions } = {}) => {
+      const url = getPreviewLaunchUrl(testStack.previewUrl, { account, route });
+      const page = await openWebPage(url, contextOptions);
+      await page.locator('#root').waitFor();
+      return page;
     }),
 
   clientCleanup: [

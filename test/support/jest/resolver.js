@@ -5,7 +5,7 @@ const NODE_PACKAGE_PATTERN = /^(@?firebase\/firestore|@grpc\/)/;
 
 // The Admin SDK and its dependencies are server code, which the test factories call.
 const SERVER_DIRECTORY_PATTERN =
-  /node_modules\/(firebase-admin|jwks-rsa|google-|@google-cloud|@grpc)/;
+  /node_modules\/(firebase-admin|jwks-rsa|gaxios|gtoken|google-|@google-cloud|@grpc)/;
 
 module.exports = function resolveModule(request, options) {
   const isNodeModule =

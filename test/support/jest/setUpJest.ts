@@ -12,6 +12,11 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 30_000 });
 
+beforeAll(() => {
+  // The emulators push snapshots at any time, so React must not expect every update inside act().
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 afterEach(async () => {
   // Unmount first, so that no component uses a client after it is closed.
   await cleanupAsync();
