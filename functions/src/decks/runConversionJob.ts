@@ -3,15 +3,18 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { ConversionError } from '@cuelight/domain/decks';
 import { getErrorCode } from '@cuelight/domain/errors';
+import { getUserPath } from '@cuelight/domain/firestorePaths';
 import {
   getDeckSourcePath,
   getImageDirectory,
+  getOwnerDirectory,
   getRevisionDirectory,
 } from '@cuelight/domain/mediaPaths';
 import * as logger from 'firebase-functions/logger';
 import type { ConversionResult } from '../conversion/conversionTypes';
 import { convertDeckFile } from '../conversion/convertDeckFile';
 import { FIRESTORE_STATUS, hasFirestoreStatus } from '../core/documents';
+import { getAdminFirestore } from '../core/firebaseAdmin';
 import { deleteMediaPrefix, downloadMediaFile } from '../media/mediaClient';
 import { LEASE_DURATION_MS, claimJob, failJob, type ConversionJob } from './conversionJobs';
 import {
@@ -81,6 +84,12 @@ function getConversionError(error: unknown): ConversionError {
   return isServerFault ? 'converterUnavailable' : 'conversionFailed';
 }
 
+/** Account deletion leaves no retired revision, so nothing else would find this job's images. */
+async function deleteFilesOfDeletedAccount({ ownerId }: ConversionJob): Promise<void> {
+  const user = await getAdminFirestore().doc(getUserPath(ownerId)).get();
+  if (!user.exists) await deleteMediaPrefix(getOwnerDirectory(ownerId));
+}
+
 /** Ends the import as `ready` or `failed`. */
 export async function runClaimedJob(job: ConversionJob): Promise<void> {
   try {
@@ -97,6 +106,7 @@ export async function runClaimedJob(job: ConversionJob): Promise<void> {
   }
   // Removes the replaced revision, or what this job stored after its import was cancelled.
   await releaseUnpinnedRevisions(job.ownerId, job.deckId);
+  await deleteFilesOfDeletedAccount(job);
 }
 
 /** Idempotent: of all calls for one `jobId`, one converts. */
