@@ -186,3 +186,8 @@ button:disabled {
   opacity: 0;
   cursor: pointer;
 }
+
+/* Receives the focus from a script only, so that screen readers read it. */
+.focus-target {
+  outline: none;
+}

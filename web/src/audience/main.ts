@@ -1,0 +1,4 @@
+import { productionEnvironment } from '../shared/productionEnvironment';
+import { startAudiencePage } from './startAudiencePage';
+
+void startAudiencePage(productionEnvironment);

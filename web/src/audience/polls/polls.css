@@ -1,0 +1,171 @@
+.poll-heading {
+  position: relative;
+  padding: var(--space-xl) var(--space-lg) 0;
+}
+
+.poll-heading > h2 {
+  margin-bottom: var(--space-xs);
+}
+
+.poll-body {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+}
+
+.poll-body > .panel-content {
+  padding-top: var(--space-lg);
+}
+
+.panel-footer.poll-actions {
+  flex-flow: row wrap;
+  gap: var(--space-sm);
+}
+
+.poll-actions .button--primary {
+  flex: 1 1 auto;
+}
+
+.answer-status {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  color: var(--color-muted-text);
+  font: var(--font-caption);
+}
+
+.answer-status:is([data-status='accepted'], [data-status='alreadyAnswered']) {
+  color: var(--color-success);
+}
+
+.answer-status[data-status='late'] {
+  color: var(--color-warning);
+}
+
+.choices {
+  display: grid;
+  gap: 10px;
+}
+
+.choice {
+  position: relative;
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  min-height: var(--size-control-height);
+  padding: var(--space-md) 14px;
+  border: var(--hairline);
+  border-radius: var(--radius-md);
+  font: var(--font-input);
+  transition: background-color var(--duration-transition);
+}
+
+.choice span {
+  flex: 1;
+}
+
+.choice .icon {
+  color: var(--color-muted-text);
+}
+
+.choice:is(:hover, :active) {
+  background: var(--color-surface);
+}
+
+.choice[data-checked='true'] {
+  border-color: var(--color-accent);
+  background: var(--color-accent-tint);
+  box-shadow: inset 0 0 0 1px var(--color-accent);
+  font-weight: 700;
+}
+
+.choice[data-checked='true'] .icon {
+  color: var(--color-accent);
+}
+
+.choice:has(:focus-visible) {
+  outline: 2px solid var(--color-accent);
+  outline-offset: 2px;
+}
+
+.own-answer {
+  display: grid;
+  gap: 2px;
+  padding: var(--space-md) var(--space-lg);
+  border-radius: var(--radius-md);
+  background: var(--color-surface);
+  font: var(--font-body-bold);
+  white-space: pre-line;
+}
+
+.progress-track {
+  flex: 1;
+  height: 6px;
+  overflow: hidden;
+  border-radius: var(--radius-pill);
+  background: var(--color-line);
+  color: var(--color-accent);
+}
+
+.progress-track span {
+  display: block;
+  height: 100%;
+  border-radius: inherit;
+  background: currentColor;
+  transition: width 250ms linear;
+}
+
+.countdown {
+  display: flex;
+  align-items: center;
+  gap: var(--space-sm);
+  margin-bottom: var(--space-md);
+  color: var(--color-accent);
+  font: var(--font-caption-bold);
+  font-variant-numeric: tabular-nums;
+}
+
+.countdown[data-urgent='true'],
+.countdown[data-urgent='true'] .progress-track {
+  color: var(--color-danger);
+}
+
+.verdict {
+  display: flex;
+  align-items: center;
+  gap: var(--space-md);
+  padding: var(--space-md) var(--space-lg);
+  border-radius: var(--radius-lg);
+  animation: rise var(--duration-result-bar) ease-out;
+}
+
+.late-notice {
+  display: flex;
+  align-items: center;
+}
+
+.late-notice .banner {
+  flex: 1;
+  padding-right: 0;
+}
+
+.join-code-tile {
+  display: grid;
+  gap: 2px;
+  padding: var(--space-md) var(--space-xxxl);
+  border-radius: var(--radius-lg);
+  background: var(--color-surface);
+}
+
+.join-code-tile strong {
+  font: var(--font-display);
+  letter-spacing: 0.04em;
+}
+
+.survey-progress {
+  display: flex;
+  align-items: center;
+  gap: var(--space-md);
+  margin-bottom: calc(-1 * var(--space-md));
+  padding: var(--space-sm) var(--space-lg) 0 var(--space-xs);
+}
