@@ -1,0 +1,65 @@
+import { LEAD_CONSENT_TEXT } from '@cuelight/domain/consent';
+import { leadSchema } from '@cuelight/domain/leads';
+import { deleteLeadOperation } from '@cuelight/domain/operations/leads';
+import { expect, it } from 'vitest';
+import { startLiveSession } from '../../../test/support/liveServer';
+import { createAudienceClient, submitLead } from '../../../test/support/participants';
+import { createPresenter } from '../../../test/support/presenters';
+import { endSession } from '../../../test/support/sessions';
+import { queryDocuments } from '../core/documents';
+import { getAdminFirestore } from '../core/firebaseAdmin';
+
+const LEAD = { name: 'Sam', email: 'sam@example.com' };
+
+const createVisitor = async (session) => ({ ...(await createAudienceClient()), ...session });
+
+const listLeads = (presenter) =>
+  queryDocuments(
+    leadSchema,
+    getAdminFirestore().collection('leads').where('ownerId', '==', presenter.uid),
+  );
+
+it('stores the consent wording with a lead that is left after the talk', async () => {
+  const { presenter, session } = await startLiveSession();
+  await endSession(presenter, session);
+  await submitLead(await createVisitor(session), LEAD);
+  expect(await listLeads(presenter)).toMatchObject([
+    { ...LEAD, consentText: LEAD_CONSENT_TEXT.en },
+  ]);
+});
+
+it('refuses a lead without consent', async () => {
+  const { session } = await startLiveSession();
+  await expect(
+    submitLead(await createVisitor(session), { ...LEAD, consent: false }),
+  ).rejects.toMatchObject({ code: 'invalidInput' });
+});
+
+it('updates the same lead on a repeat', async () => {
+  const { presenter, session } = await startLiveSession();
+  const visitor = await createVisitor(session);
+  await submitLead(visitor, { ...LEAD, email: 'typo@example.com' });
+  await submitLead(visitor, LEAD);
+  expect(await listLeads(presenter)).toMatchObject([LEAD]);
+});
+
+it('adds to the lead, but replaces nothing, when another browser gives the same address', async () => {
+  const { presenter, session } = await startLiveSession();
+  await submitLead(await createVisitor(session), LEAD);
+  await submitLead(await createVisitor(session), {
+    name: 'Other',
+    email: 'SAM@example.com',
+    phone: '1234567',
+  });
+  expect(await listLeads(presenter)).toMatchObject([{ ...LEAD, phone: '1234567' }]);
+});
+
+it('deletes a lead only for its owner', async () => {
+  const { presenter, session } = await startLiveSession();
+  await submitLead(await createVisitor(session), LEAD);
+  const [{ id: leadId }] = await listLeads(presenter);
+  await (await createPresenter()).call(deleteLeadOperation, { leadId });
+  expect(await listLeads(presenter)).toHaveLength(1);
+  await presenter.call(deleteLeadOperation, { leadId });
+  expect(await listLeads(presenter)).toEqual([]);
+});
