@@ -31,7 +31,8 @@ async function startPreview(): Promise<void> {
   const rootElement = document.createElement('div');
   rootElement.id = 'root';
   document.body.append(rootElement);
-  createRoot(rootElement).render(
+  // A crash that the app's error boundary catches should still fail a browser test.
+  createRoot(rootElement, { onCaughtError: (error) => reportError(error) }).render(
     <App
       dependencies={createDevDependencies(createBrowserDeviceDependencies(), firebase, addresses)}
       initialNavigationState={getInitialNavigationState(launchOptions)}

@@ -1,3 +1,10 @@
+/* Android's system font, which react-native-web's font stack uses where it is available. */
+@import '@fontsource/roboto/latin-400.css';
+@import '@fontsource/roboto/latin-500.css';
+@import '@fontsource/roboto/latin-600.css';
+@import '@fontsource/roboto/latin-700.css';
+@import '@fontsource/roboto/latin-800.css';
+
 @font-face {
   font-family: MaterialDesignIcons;
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
