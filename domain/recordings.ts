@@ -91,6 +91,7 @@ export type Recording = z.infer<typeof recordingSchema>;
 
 /** What anyone with the share link may see. */
 export const sharedRecordingSchema = z.object({
+  shareSlug: z.string(),
   title: z.string(),
   recordedAtMs: z.number(),
   durationMs: z.int(),

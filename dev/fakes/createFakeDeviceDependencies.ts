@@ -8,6 +8,7 @@ import {
   FakeShareSheet,
   FakeWakeLock,
 } from './deviceSpies';
+import { FakeAudioRecorder } from './FakeAudioRecorder';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeFileSystem } from './FakeFileSystem';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
@@ -15,6 +16,7 @@ import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 export function createFakeDeviceDependencies() {
   const fileSystem = new FakeFileSystem();
   return {
+    audioRecorder: new FakeAudioRecorder(fileSystem),
     chartImageCapture: new FakeChartImageCapture(fileSystem),
     clipboard: new FakeClipboard(),
     documentPicker: new FakeDocumentPicker(fileSystem),

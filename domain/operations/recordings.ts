@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema, titleSchema } from '../fields';
+import { idSchema } from '../fields';
 import { audioSegmentListSchema, sharedRecordingSchema, shareSlugSchema } from '../recordings';
 import { defineOperation, emptySchema } from './defineOperation';
 
@@ -11,8 +11,6 @@ export const submitRecordingOperation = defineOperation({
   access: 'presenter',
   input: recordingIdInputSchema.extend({
     sessionId: idSchema,
-    /** Used only if the session was deleted while the audio was still on the phone. */
-    title: titleSchema,
     segments: audioSegmentListSchema,
   }),
   output: emptySchema,
@@ -24,6 +22,14 @@ export const requestRenderOperation = defineOperation({
   access: 'presenter',
   input: recordingIdInputSchema,
   output: emptySchema,
+});
+
+/** A listener can lag behind a submission, so the phone asks before it deletes its audio. */
+export const hasRecordingOperation = defineOperation({
+  name: 'hasRecording',
+  access: 'presenter',
+  input: recordingIdInputSchema,
+  output: z.object({ exists: z.boolean() }),
 });
 
 /** Returns the existing slug if the recording is already shared. */

@@ -1,3 +1,4 @@
+import { formatClock } from '@cuelight/domain/formatClock';
 import type { Language } from '@cuelight/domain/languages';
 import type { Locale } from 'date-fns';
 import { format } from 'date-fns/format';
@@ -13,15 +14,6 @@ const DATE_LOCALES: Record<Language, Locale> = { en: enGB, es, de };
 
 const BYTES_PER_KILOBYTE = 1024;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
-
-/** `12:41`, or `1:02:41` from an hour on. */
-export function formatClock(durationMs: number): string {
-  const totalSeconds = Math.max(0, Math.floor(durationMs / 1000));
-  const hours = Math.floor(totalSeconds / 3600);
-  const minutes = String(Math.floor(totalSeconds / 60) % 60);
-  const seconds = String(totalSeconds % 60).padStart(2, '0');
-  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
-}
 
 export function createFormatters(language: Language, t: TFunction) {
   const locale = DATE_LOCALES[language];

@@ -14,6 +14,9 @@ import type {
 import { convertDecibelsToLevel } from '../services/recording/inputLevel';
 import recordingService from './specs/NativeRecordingService';
 
+// React Native provides this monotonic clock but no type for it.
+declare const performance: { now(): number };
+
 const AUDIO_SETTINGS: AudioSet = {
   AudioChannels: 1,
   AudioSamplingRate: 44_100,

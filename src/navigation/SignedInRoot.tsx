@@ -1,10 +1,13 @@
+import { RecordingWorker } from '../components/recording/RecordingWorker';
+import { RecordingProvider } from '../contexts/RecordingProvider';
 import { AppStackNavigator } from './AppStackNavigator';
 
 /** Mounted for as long as one account is signed in: its background workers and its screens. */
 export function SignedInRoot() {
   return (
-    <>
+    <RecordingProvider>
+      <RecordingWorker />
       <AppStackNavigator />
-    </>
+    </RecordingProvider>
   );
 }

@@ -2,15 +2,25 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { authenticationSlice, switchUser } from './authenticationSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { recordingsSlice } from './recordingsSlice';
 import { remoteSlice } from './remoteSlice';
 
-const combinedReducer = combineSlices(authenticationSlice, preferencesSlice, remoteSlice);
+const combinedReducer = combineSlices(
+  authenticationSlice,
+  preferencesSlice,
+  recordingsSlice,
+  remoteSlice,
+);
 
 export type RootState = ReturnType<typeof combinedReducer>;
 
 /** The slices that outlast a sign-out. Every other slice belongs to the signed-in account. */
-function selectDeviceState({ authentication, preferences }: RootState): Partial<RootState> {
-  return { authentication, preferences };
+function selectDeviceState({
+  authentication,
+  preferences,
+  recordings,
+}: RootState): Partial<RootState> {
+  return { authentication, preferences, recordings };
 }
 
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {

@@ -1,4 +1,5 @@
 import type { DeviceDependencies } from '../../../src/dependencies';
+import { BrowserAudioRecorder } from './BrowserAudioRecorder';
 import { BrowserChartImageCapture } from './BrowserChartImageCapture';
 import { BrowserDocumentPicker } from './BrowserDocumentPicker';
 import {
@@ -15,6 +16,7 @@ import { BrowserShareSheet } from './BrowserShareSheet';
 export function createBrowserDeviceDependencies(): DeviceDependencies {
   const fileSystem = new BrowserFileSystem();
   return {
+    audioRecorder: new BrowserAudioRecorder(fileSystem),
     chartImageCapture: new BrowserChartImageCapture(fileSystem),
     clipboard: browserClipboard,
     documentPicker: new BrowserDocumentPicker(fileSystem),

@@ -31,11 +31,17 @@ type AudioStream = z.infer<typeof audioStreamSchema>;
 
 const probeSchema = z.object({ streams: z.tuple([audioStreamSchema]) });
 
+export interface SegmentTiming {
+  durationMs: number;
+  /** An AAC encoder emits at least one frame before the first sample that it was given. */
+  encoderDelayMs: number;
+}
+
 export interface AudioTrack {
   /** AAC-LC in ADTS framing. */
   filePath: string;
-  /** The exact duration of each input in the track; null for one that has no readable audio. */
-  segmentDurationsMs: (number | null)[];
+  /** One for each input; null for an input that has no readable audio. */
+  segmentTimings: (SegmentTiming | null)[];
 }
 
 async function probeAudio(filePath: string, context: RenderContext): Promise<AudioStream | null> {
@@ -87,16 +93,17 @@ export async function buildAudioTrack(
     if (part === null) return null;
     await pipeline(createReadStream(partPath), createWriteStream(filePath, { flags: 'a' }));
     await rm(partPath);
-    return (part.nb_read_packets * SAMPLES_PER_AAC_FRAME * 1000) / part.sample_rate;
+    const frameDurationMs = (SAMPLES_PER_AAC_FRAME * 1000) / part.sample_rate;
+    return { durationMs: part.nb_read_packets * frameDurationMs, encoderDelayMs: frameDurationMs };
   }
 
-  const segmentDurationsMs = [];
+  const segmentTimings = [];
   let remainingMs = MAX_TRACK_DURATION_MS;
   for (const { inputPath, stream } of inputs) {
-    const durationMs =
+    const timing =
       stream && remainingMs > 0 ? await appendSegment(inputPath, stream, remainingMs) : null;
-    segmentDurationsMs.push(durationMs);
-    remainingMs -= durationMs ?? 0;
+    segmentTimings.push(timing);
+    remainingMs -= timing?.durationMs ?? 0;
   }
-  return { filePath, segmentDurationsMs };
+  return { filePath, segmentTimings };
 }

@@ -6,6 +6,7 @@ export const FRAME_HEIGHT = 1080;
 
 const TITLE_BACKGROUND = '#0C2740';
 const TITLE_ACCENT = '#4DAEFF';
+const SIGNATURE_MARKUP = `<span foreground="${TITLE_ACCENT}" font="40" rise="-40000">Cuelight</span>`;
 const TITLE_MARGIN = 200;
 const LONG_TITLE_LENGTH = 50;
 const ACCENT_BAR = { width: 160, height: 14, gap: 56 };
@@ -23,8 +24,7 @@ export async function drawTitleCard(title: string): Promise<Buffer> {
   const markup = escapeHtml(title.replace(/\p{Cc}/gu, ' '));
   const { data: titleImage, info } = await sharp({
     text: {
-      // The word joiner has no width, and keeps sharp from refusing a title with no visible text.
-      text: `<span foreground="#FFFFFF">${markup} \u2060</span>`,
+      text: `<span foreground="#FFFFFF">${markup}</span>\n${SIGNATURE_MARKUP}`,
       font: `sans bold ${title.length > LONG_TITLE_LENGTH ? 72 : 112}`,
       width: FRAME_WIDTH - 2 * TITLE_MARGIN,
       wrap: 'word-char',

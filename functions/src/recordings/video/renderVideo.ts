@@ -32,10 +32,15 @@ export async function renderVideo(request: RenderRequest): Promise<RenderedVideo
     request,
   );
   const spans = buildSlideSpans(
-    segments.map(({ slideTimeline }, position) => ({
-      slideTimeline,
-      durationMs: audioTrack.segmentDurationsMs[position] ?? 0,
-    })),
+    segments.flatMap(({ slideTimeline }, position) => {
+      const timing = audioTrack.segmentTimings[position];
+      if (!timing) return [];
+      const delayedTimeline = slideTimeline.map(({ index, atMs }) => ({
+        index,
+        atMs: atMs + timing.encoderDelayMs,
+      }));
+      return { durationMs: timing.durationMs, slideTimeline: delayedTimeline };
+    }),
   );
   const lastSpan = spans.at(-1);
   if (!lastSpan) return null;
@@ -57,7 +62,7 @@ export async function renderVideo(request: RenderRequest): Promise<RenderedVideo
     filePath,
     durationMs: lastSpan.endMs,
     spans,
-    unreadableSegmentCount: audioTrack.segmentDurationsMs.filter((ms) => ms === null).length,
+    unreadableSegmentCount: audioTrack.segmentTimings.filter((timing) => !timing).length,
   };
 }
 

@@ -139,13 +139,17 @@ function ShareDialog({ targets, onClose }: { targets: ShareTarget[]; onClose: ()
 interface ShareButtonProps {
   targets: ShareTarget[];
   appearance?: 'icon' | 'button';
+  onOpen?: () => void;
 }
 
 /** Offers the system share sheet on phones, and copying and social links elsewhere. */
-export function ShareButton({ targets, appearance = 'icon' }: ShareButtonProps) {
+export function ShareButton({ targets, appearance = 'icon', onOpen }: ShareButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
   const label = tCommon('share.title');
-  const openDialog = () => setIsOpen(true);
+  const openDialog = () => {
+    onOpen?.();
+    setIsOpen(true);
+  };
   return (
     <>
       {appearance === 'icon' ? (

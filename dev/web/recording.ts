@@ -1,0 +1,4 @@
+import { startRecordingPage } from '../../web/src/recording/startRecordingPage';
+import { emulatorEnvironment } from './emulatorEnvironment';
+
+startRecordingPage(emulatorEnvironment);

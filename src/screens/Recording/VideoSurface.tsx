@@ -1,0 +1,102 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import Video from 'react-native-video';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { SlideImage } from '../../components/SlideImage';
+import { ColorSchemeProvider } from '../../contexts/ColorSchemeProvider';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLocalRecordings } from '../../hooks/useLocalRecordings';
+import { useVideoUrlQuery } from '../../hooks/useRecordings';
+import { fixedColors, palettes, radius, space, type Palette } from '../../styles/designTokens';
+import { useThemedStyles } from '../../styles/useThemedStyles';
+import type { Playback } from './usePlayback';
+
+interface VideoSurfaceProps {
+  videoPath: string;
+  posterUrl: string | null;
+  playback: Playback;
+}
+
+export function VideoSurface({ videoPath, posterUrl, playback }: VideoSurfaceProps) {
+  const { t } = useTranslation(['recording', 'common']);
+  const styles = useThemedStyles(createStyles);
+  const isOnline = useIsOnline();
+  const isCapturing = useLocalRecordings().some(({ phase }) => phase === 'capturing');
+  const urlQuery = useVideoUrlQuery(videoPath);
+  const source = useMemo(() => ({ uri: urlQuery.data }), [urlQuery.data]);
+  const [hasPlayerFailed, setHasPlayerFailed] = useState(false);
+  const [isFullscreen, setIsFullscreen] = useState(false);
+  const hasFailed = hasPlayerFailed || urlQuery.isError;
+
+  async function reloadVideo() {
+    await urlQuery.refetch();
+    setHasPlayerFailed(false);
+  }
+
+  return (
+    <View style={styles.surface}>
+      {source.uri !== undefined && !hasFailed && (
+        <Video
+          {...playback.videoProps}
+          source={source}
+          resizeMode="contain"
+          ignoreSilentSwitch="ignore"
+          // The player would otherwise take the iOS audio session from the recorder.
+          disableAudioSessionManagement={isCapturing}
+          controls={isFullscreen}
+          onFullscreenPlayerWillPresent={() => setIsFullscreen(true)}
+          onFullscreenPlayerDidDismiss={() => setIsFullscreen(false)}
+          onError={() => setHasPlayerFailed(true)}
+          style={styles.video}
+          testID="recording-video"
+        />
+      )}
+      {!playback.isLoaded && <SlideImage uri={posterUrl} style={styles.poster} />}
+      {!playback.isLoaded && playback.isPlaying && !hasFailed && (
+        <View style={styles.overlay}>
+          <ActivityIndicator aria-label={t('common:loading')} color={fixedColors.white} />
+        </View>
+      )}
+      {hasFailed && (
+        <ColorSchemeProvider scheme="dark">
+          <View role="alert" style={styles.overlay}>
+            <AppText variant="bodyBold" align="center">
+              {t(isOnline ? 'player.failed' : 'player.offline')}
+            </AppText>
+            <Button
+              size="small"
+              label={t('common:tryAgain')}
+              isLoading={urlQuery.isFetching}
+              onPress={reloadVideo}
+            />
+          </View>
+        </ColorSchemeProvider>
+      )}
+    </View>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    surface: {
+      aspectRatio: 16 / 9,
+      overflow: 'hidden',
+      borderRadius: radius.md,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: palette.line,
+      backgroundColor: fixedColors.black,
+    },
+    video: { width: '100%', height: '100%' },
+    poster: { position: 'absolute', width: '100%', borderWidth: 0, borderRadius: 0 },
+    overlay: {
+      ...StyleSheet.absoluteFill,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: space.sm,
+      padding: space.lg,
+      backgroundColor: palettes.dark.backdrop,
+    },
+  });

@@ -1,0 +1,4 @@
+import { productionEnvironment } from '../shared/productionEnvironment';
+import { startRecordingPage } from './startRecordingPage';
+
+startRecordingPage(productionEnvironment);
