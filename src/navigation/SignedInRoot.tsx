@@ -1,3 +1,4 @@
+import { DeckUploadProvider } from '../contexts/DeckUploadProvider';
 import { RecordingWorker } from '../components/recording/RecordingWorker';
 import { RecordingProvider } from '../contexts/RecordingProvider';
 import { AppStackNavigator } from './AppStackNavigator';
@@ -7,7 +8,9 @@ export function SignedInRoot() {
   return (
     <RecordingProvider>
       <RecordingWorker />
-      <AppStackNavigator />
+      <DeckUploadProvider>
+        <AppStackNavigator />
+      </DeckUploadProvider>
     </RecordingProvider>
   );
 }

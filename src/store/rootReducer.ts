@@ -1,12 +1,14 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { authenticationSlice, switchUser } from './authenticationSlice';
+import { deckUploadsSlice } from './deckUploadsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { recordingsSlice } from './recordingsSlice';
 import { remoteSlice } from './remoteSlice';
 
 const combinedReducer = combineSlices(
   authenticationSlice,
+  deckUploadsSlice,
   preferencesSlice,
   recordingsSlice,
   remoteSlice,

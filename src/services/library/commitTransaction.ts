@@ -1,0 +1,40 @@
+import { OperationError } from '@cuelight/domain/errors';
+import {
+  collection,
+  doc,
+  runTransaction,
+  type Firestore,
+  type Transaction,
+} from 'firebase/firestore';
+
+const COMMIT_TIMEOUT_MS = 15_000;
+const MAX_ATTEMPT_COUNT = 3;
+
+/**
+ * Resolves only when the server has stored the writes. A plain write would wait in the SDK's memory
+ * queue while offline: lost at the next restart, or applied after the user has discarded it.
+ *
+ * A commit can succeed although this rejects, so `addWrites` must be safe to repeat.
+ */
+export function commitTransaction(
+  firestore: Firestore,
+  addWrites: (transaction: Transaction) => unknown,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      reject(new OperationError('unavailable', `No commit within ${COMMIT_TIMEOUT_MS} ms`));
+    }, COMMIT_TIMEOUT_MS);
+
+    const runAttempt = async (transaction: Transaction) => {
+      await addWrites(transaction);
+    };
+    runTransaction(firestore, runAttempt, { maxAttempts: MAX_ATTEMPT_COUNT })
+      .finally(() => clearTimeout(timer))
+      .then(resolve, reject);
+  });
+}
+
+/** An id chosen before the first attempt makes a repeated attempt write the same document. */
+export function createDocumentId(firestore: Firestore): string {
+  return doc(collection(firestore, 'decks')).id;
+}
