@@ -18,4 +18,5 @@ RUN mkdir /data && chown node /data
 USER node
 VOLUME /data
 EXPOSE 8080
-CMD ["node", "/app/main.cjs"]
+# By default V8 grows its young generation during a burst, past the 150 MB memory budget.
+CMD ["node", "--max-semi-space-size=4", "/app/main.cjs"]

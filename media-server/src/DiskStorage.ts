@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat, statfs } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, stat, statfs } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -87,6 +87,10 @@ export class DiskStorage implements MediaStorage {
   async hasFile(path: string): Promise<boolean> {
     const stats = await statIfPresent(join(this.fileDirectory, path));
     return stats?.isFile() ?? false;
+  }
+
+  readFile(path: string): Promise<Buffer> {
+    return readFile(join(this.fileDirectory, path));
   }
 
   async writeFile(path: string, content: Readable): Promise<void> {

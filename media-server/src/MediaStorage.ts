@@ -14,6 +14,7 @@ export interface MediaStorage {
 
   hasSpaceFor(byteCount: number): Promise<boolean>;
   hasFile(path: string): Promise<boolean>;
+  readFile(path: string): Promise<Buffer>;
   /** Atomic: a failure leaves the previous file, or none. */
   writeFile(path: string, content: Readable): Promise<void>;
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;

@@ -5,12 +5,13 @@ import { signMediaToken, startTestMediaServer } from '../../test/support/mediaSe
 const IMAGE_PATH = `owner/decks/deck/revision/images/${'a'.repeat(22)}-960.webp`;
 const VIDEO_PATH = getRecordingVideoPath('owner', 'recording');
 const VIDEO_CLAIMS = { scope: 'download', path: VIDEO_PATH } as const;
+const SERVICE_HEADERS = { Authorization: `Bearer ${signMediaToken({ scope: 'service' })}` };
 
 async function startServerWithFile(path: string): Promise<string> {
   const { url } = await startTestMediaServer();
   await fetch(`${url}/service/files/${path}`, {
     method: 'PUT',
-    headers: { Authorization: `Bearer ${signMediaToken({ scope: 'service' })}` },
+    headers: SERVICE_HEADERS,
     body: '0123456789',
   });
   return url;
@@ -29,6 +30,15 @@ describe('a slide image', () => {
       'content-type': 'image/webp',
       'x-content-type-options': 'nosniff',
     });
+  });
+
+  it('is no longer served once it is deleted', async () => {
+    const url = await startServerWithFile(IMAGE_PATH);
+    await fetch(getMediaFileUrl(url, IMAGE_PATH));
+
+    await fetch(`${url}/service/files/owner`, { method: 'DELETE', headers: SERVICE_HEADERS });
+
+    expect((await fetch(getMediaFileUrl(url, IMAGE_PATH))).status).toBe(404);
   });
 
   it('that is missing gives a 404 that is not cached', async () => {

@@ -71,9 +71,9 @@ export async function buildMediaServer(): Promise<string> {
   return outfile;
 }
 
-/** Runs the bundle in a process that the test may kill. */
+/** Runs the bundle as its Dockerfile does, in a process that the test may kill. */
 export async function spawnMediaServer(bundlePath: string, dataDirectory: string, port = '0') {
-  const child = spawn(process.execPath, [bundlePath], {
+  const child = spawn(process.execPath, ['--max-semi-space-size=4', bundlePath], {
     env: { MEDIA_PORT: port, MEDIA_SECRET: TEST_MEDIA_SECRET, MEDIA_DATA_DIRECTORY: dataDirectory },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -6,11 +6,12 @@ import {
   getSlidesPath,
 } from '@cuelight/domain/firestorePaths';
 import { THUMBNAIL_WIDTH, getSlideImageUrl } from '@cuelight/domain/mediaPaths';
+import { submitRecordingOperation } from '@cuelight/domain/operations/recordings';
 import { endSessionOperation } from '@cuelight/domain/operations/sessions';
 import { getRecordingPath } from '@cuelight/domain/recordings';
 import { Timestamp } from 'firebase-admin/firestore';
 import { collection, getDocs } from 'firebase/firestore';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createId } from '../../../test/support/clients';
 import {
   getCaller,
@@ -104,17 +105,22 @@ describe("a deleted deck's slides", () => {
   });
 
   it('stay until their recording is ready', async () => {
-    const account = await createAccount();
-    const deck = await createReadyDeck(account);
-    const recording = getAdminFirestore().doc(getRecordingPath(createId()));
-    await recording.create({ revisionId: deck.revisionId, status: 'failed' });
-    onTestFinished(async () => void (await recording.delete()));
+    const presenter = await createPresenter({ plan: 'pro' });
+    const deck = await createReadyDeck(presenter);
+    const session = await startSession(presenter, deck.deckId);
+    await endSession(presenter, session);
+    const recordingId = createId();
+    await presenter.call(submitRecordingOperation, {
+      recordingId,
+      sessionId: session.sessionId,
+      segments: [{ byteCount: 10, durationMs: 1000, slideTimeline: [{ index: 0, atMs: 0 }] }],
+    });
 
-    await deleteDeck.run({ deckId: deck.deckId }, getCaller(account));
+    await deleteDeck.run({ deckId: deck.deckId }, getCaller(presenter));
 
     expect(await getSlides(deck)).toEqual(deck.slides);
-    await recording.update({ status: 'ready' });
-    await releaseUnpinnedRevisions(account.uid, deck.deckId);
+    await getAdminFirestore().doc(getRecordingPath(recordingId)).update({ status: 'ready' });
+    await releaseUnpinnedRevisions(presenter.uid, deck.deckId);
     expect(await getSlides(deck)).toEqual([]);
   });
 });

@@ -8,7 +8,3 @@ export function getMediaUrl(): string {
 export function getMediaSecret(): string {
   return readEnvironment({ MEDIA_SECRET: mediaSecretSchema }).MEDIA_SECRET;
 }
-
-export function getMediaConfiguration(): { mediaUrl: string } {
-  return { mediaUrl: getMediaUrl() };
-}
