@@ -21,7 +21,7 @@ export function parseSnapshot<Schema extends z.ZodType>(
   return schema.parse({ ...snapshot.data({ serverTimestamps: 'estimate' }), id: snapshot.id });
 }
 
-function createUnreachableError(): OperationError {
+export function createUnreachableError(): OperationError {
   return new OperationError('unavailable', 'Firestore is unreachable and has no cached result');
 }
 

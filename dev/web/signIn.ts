@@ -1,0 +1,4 @@
+import { startSignInPage } from '../../web/src/signIn/startSignInPage';
+import { emulatorEnvironment } from './emulatorEnvironment';
+
+startSignInPage(emulatorEnvironment);

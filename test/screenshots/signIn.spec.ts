@@ -1,0 +1,93 @@
+import type { Page } from '@playwright/test';
+import { getAdminAuth } from '../../functions/src/core/firebaseAdmin';
+import { captureScene } from '../support/browser/captureScene';
+import { expect, test } from '../support/browser/fixtures';
+import { cutNetwork } from '../support/browser/network';
+import { waitForSignInMail } from '../support/mail';
+import { createAccount, createEmailAddress } from '../support/presenters';
+import { testStack } from '../support/testStack';
+
+const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function captureWhenShown(page: Page, text: string, sceneName: string) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureScene(page, sceneName);
+}
+
+test('introduction and sign-up', async ({ openApp }) => {
+  const app = await openApp();
+  await captureWhenShown(app, 'Your phone is the remote', 'introduction-remote');
+  await pressButton(app, 'Next');
+  await captureWhenShown(app, 'Hear from the whole room', 'introduction-polls');
+  await pressButton(app, 'Next');
+  await captureWhenShown(app, 'Take it all home', 'introduction-summary');
+  await pressButton(app, 'Get started');
+  await captureWhenShown(app, 'Create your account', 'sign-up');
+  await pressButton(app, 'Create account');
+  await captureWhenShown(app, 'Use at least', 'sign-up-invalid');
+});
+
+test('sign-in and password reset', async ({ openApp }) => {
+  const app = await openApp();
+  await pressButton(app, 'Skip');
+  await captureWhenShown(app, 'Forgot password?', 'sign-in');
+  await getField(app, 'E-mail').fill('you@example.com');
+  await getField(app, 'Password').fill('wrong-password');
+  await pressButton(app, 'Sign in');
+  await captureWhenShown(app, 'don’t match', 'sign-in-wrong-password');
+  await pressButton(app, 'Forgot password?');
+  await captureWhenShown(app, 'Reset your password', 'reset-password');
+  await pressButton(app, 'Send reset link');
+  await captureWhenShown(app, 'is on its way', 'reset-password-sent');
+  await pressButton(app, 'Back to sign in');
+  await cutNetwork(app);
+  await pressButton(app, 'Sign in');
+  await captureWhenShown(app, 'Check your connection', 'sign-in-offline');
+});
+
+test('sign-in in German', async ({ openApp }) => {
+  const app = await openApp(undefined, { locale: 'de-DE' });
+  await captureWhenShown(app, 'Überspringen', 'introduction-german');
+  await pressButton(app, 'Überspringen');
+  await captureWhenShown(app, 'Passwort vergessen?', 'sign-in-german');
+});
+
+test('sign-in link', async ({ openApp, openWebPage }) => {
+  const email = `a.very.long.name.that.has.to.wrap.${createEmailAddress()}`;
+  const { uid } = await createAccount({ email });
+  await getAdminAuth().updateUser(uid, { emailVerified: false });
+  const app = await openApp();
+  await pressButton(app, 'Skip');
+  await getField(app, 'E-mail').fill(email);
+  await pressButton(app, 'E-mail me a sign-in link');
+  await captureWhenShown(app, 'Check your e-mail', 'code');
+  await getField(app, 'Code').fill('2222 2222');
+  await pressButton(app, 'Sign in');
+  await captureWhenShown(app, 'wrong or has expired', 'code-wrong');
+
+  const { url, code, html } = await waitForSignInMail(email);
+  await captureScene(await openWebPage(url), 'landing-page', 'web');
+  await captureScene(await openWebPage('/sign-in'), 'landing-page-incomplete', 'web');
+  const mailPage = await openWebPage('about:blank');
+  await mailPage.setContent(html);
+  await captureScene(mailPage, 'mail');
+
+  await getField(app, 'Code').fill(code);
+  await pressButton(app, 'Sign in');
+  await captureWhenShown(app, 'Choose a new password', 'new-password');
+});
+
+test('account that cannot be opened', async ({ openApp }) => {
+  const app = await openApp();
+  await app.route(`${testStack.functionsUrl}/**`, (route) => route.abort());
+  await pressButton(app, 'Skip');
+  await pressButton(app, 'Create an account');
+  await getField(app, 'E-mail').fill(createEmailAddress());
+  await getField(app, 'Password').fill('a-long-password');
+  await pressButton(app, 'Create account');
+  await captureWhenShown(app, 'Couldn’t open your account', 'profile-failed');
+});

@@ -1,0 +1,4 @@
+import { productionEnvironment } from '../shared/productionEnvironment';
+import { startSignInPage } from './startSignInPage';
+
+startSignInPage(productionEnvironment);
