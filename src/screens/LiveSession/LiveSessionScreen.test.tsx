@@ -1,0 +1,235 @@
+import { getSessionPath, getSlidesPath } from '@cuelight/domain/firestorePaths';
+import { formatJoinCode } from '@cuelight/domain/joinCodes';
+import { createPairingCodeOperation } from '@cuelight/domain/operations/projector';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { waitUntil } from '../../../dev/waitUntil';
+import { getAdminFirestore } from '../../../functions/src/core/firebaseAdmin';
+import {
+  chooseMenuAction,
+  pressControl,
+  renderRemote,
+  selectTab,
+  swipeSlide,
+  tapSlide,
+  waitForTextToGo,
+} from '../../../test/support/jest/remoteSteps';
+import {
+  askQuestion,
+  createAudienceClient,
+  joinSession,
+  reactToSlide,
+  submitLead,
+} from '../../../test/support/participants';
+import { endSession, getSession, showSlide } from '../../../test/support/sessions';
+import { startTalk, waitForRoomSlide } from '../../../test/support/talks';
+import { testStack } from '../../../test/support/testStack';
+
+describe('moving slides', () => {
+  it('shows the room slide 2 after a swipe forward', async () => {
+    const talk = await startTalk();
+    await renderRemote(talk);
+
+    swipeSlide(-120);
+
+    expect(await screen.findByText('2 / 3')).toBeOnTheScreen();
+    await waitForRoomSlide(talk, 1);
+  });
+
+  it('goes forward on a tap, and back on a tap at the left edge', async () => {
+    await renderRemote(await startTalk());
+
+    tapSlide(400);
+    tapSlide(400);
+    tapSlide(10);
+
+    expect(await screen.findByText('2 / 3')).toBeOnTheScreen();
+  });
+
+  it('stops at the last slide, with a haptic tick for each real move only', async () => {
+    const device = await renderRemote(await startTalk({ pageCount: 2 }));
+
+    await pressControl('Next slide');
+    swipeSlide(-120);
+
+    expect(await screen.findByText('2 / 2')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Next slide' })).toBeDisabled();
+    expect(device.haptics.playedEffects.filter((effect) => effect === 'selection')).toHaveLength(1);
+  });
+
+  it('jumps to a slide from the grid', async () => {
+    const talk = await startTalk();
+    await renderRemote(talk);
+
+    await pressControl('Go to slide');
+    fireEvent(await screen.findByTestId('slide-grid'), 'layout', {
+      nativeEvent: { layout: { width: 370 } },
+    });
+    await pressControl('Slide 3');
+
+    await waitForRoomSlide(talk, 2);
+  });
+
+  it('follows a second phone', async () => {
+    const talk = await startTalk();
+    await renderRemote(talk);
+
+    await showSlide(talk.presenter, talk, 2);
+
+    expect(await screen.findByText('3 / 3')).toBeOnTheScreen();
+  });
+
+  it('shows the speaker notes, and never sends them to the room', async () => {
+    const talk = await startTalk();
+    const notes = talk.deck.slides[1].speakerNotes;
+    await renderRemote(talk);
+
+    await pressControl('Next slide');
+    await waitForRoomSlide(talk, 1);
+
+    expect(await screen.findByText(notes)).toBeOnTheScreen();
+    const storedSession = await getAdminFirestore().doc(getSessionPath(talk.sessionId)).get();
+    expect(JSON.stringify(storedSession.data())).not.toContain(notes);
+  });
+
+  it('blanks the screen until the next slide', async () => {
+    const talk = await startTalk();
+    await renderRemote(talk);
+
+    await chooseMenuAction('Blank the screen');
+    await waitUntil(async () => (await getSession(talk)).isScreenBlank);
+    await pressControl('Next slide');
+    await waitForRoomSlide(talk, 1);
+
+    expect((await getSession(talk)).isScreenBlank).toBe(false);
+  });
+
+  it('returns to the slide image when its video fails', async () => {
+    const talk = await startTalk();
+    const video = { url: 'https://example.com/demo.mp4', title: 'Demo', thumbnailUrl: null };
+    const slidesPath = getSlidesPath(talk.deck.deckId, talk.deck.revisionId);
+    await getAdminFirestore().doc(`${slidesPath}/0`).update({ video });
+    await renderRemote(talk);
+
+    await pressControl('Play video: Demo');
+    fireEvent(await screen.findByTestId(video.url), 'error');
+
+    expect(await screen.findByText('Video not available')).toBeOnTheScreen();
+    expect(screen.queryByTestId(video.url)).toBeNull();
+  });
+});
+
+describe('the room', () => {
+  it('shares the join link', async () => {
+    const talk = await startTalk();
+    const device = await renderRemote(talk);
+
+    fireEvent.press(screen.getByText(formatJoinCode(talk.code)));
+    await pressControl('Share');
+
+    const link = await waitUntil(() => device.shareSheet.sharedLinks[0]);
+    expect(link.url).toBe(`${testStack.webUrl}/j/${talk.code}`);
+  });
+
+  it('pairs a projector by its code, however it is typed', async () => {
+    const projector = await createAudienceClient();
+    const { pairingCode } = await projector.call(createPairingCodeOperation, {});
+    await renderRemote(await startTalk());
+
+    await chooseMenuAction('Pair a projector');
+    const typedCode = formatJoinCode(pairingCode).toLowerCase();
+    fireEvent.changeText(await screen.findByLabelText('Pairing code'), typedCode);
+    await pressControl('Pair');
+
+    expect(await screen.findByText('Projector paired')).toBeOnTheScreen();
+  });
+
+  it('lists names and the share of the room that took part', async () => {
+    const talk = await startTalk();
+    const [asker] = await Promise.all([joinSession(talk, 'Maya'), joinSession(talk)]);
+    await askQuestion(asker, 'Is this recorded?');
+    await renderRemote(talk);
+
+    await selectTab('Audience');
+
+    expect(await screen.findByText('Maya')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Connected: 2')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Took part: 50%')).toBeOnTheScreen();
+  });
+
+  it('lists the leads of this session', async () => {
+    const talk = await startTalk();
+    await submitLead(await joinSession(talk), { name: 'Maya', email: 'maya@example.com' });
+    await renderRemote(talk);
+
+    await selectTab('Audience');
+    await pressControl('Leads 1', 'radio');
+
+    expect(await screen.findByText('maya@example.com')).toBeOnTheScreen();
+  });
+
+  it('tells a Free presenter that people are waiting, and offers the upgrade', async () => {
+    const talk = await startTalk();
+    await getAdminFirestore().doc(getSessionPath(talk.sessionId)).update({ audienceLimit: 1 });
+    await joinSession(talk);
+    await expect(joinSession(talk)).rejects.toMatchObject({ code: 'sessionFull' });
+
+    await renderRemote(talk);
+
+    expect(await screen.findByText(/1 person is waiting/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Upgrade' })).toBeOnTheScreen();
+  });
+
+  it('signals when a good part of the room is confused by the slide', async () => {
+    const talk = await startTalk();
+    const participants = await Promise.all([joinSession(talk), joinSession(talk)]);
+    await renderRemote(talk);
+
+    await Promise.all(participants.map((participant) => reactToSlide(participant, 0, 'confused')));
+
+    expect(await screen.findByText('Many are confused')).toBeOnTheScreen();
+  });
+
+  it('turns reactions off in the settings', async () => {
+    const talk = await startTalk();
+    await renderRemote(talk);
+
+    await chooseMenuAction('Session settings');
+    await pressControl('Reactions', 'switch');
+
+    await waitUntil(async () => !(await getSession(talk)).areReactionsEnabled);
+    expect(screen.getByRole('switch', { name: 'Reactions' })).not.toBeChecked();
+  });
+});
+
+describe('ending', () => {
+  it('ends the session after a confirmation, so that its code stops working', async () => {
+    const talk = await startTalk();
+    await renderRemote(talk);
+
+    await pressControl('End session');
+    await pressControl('End now');
+    await waitForTextToGo('End now');
+
+    await expect(joinSession(talk)).rejects.toMatchObject({ code: 'sessionEnded' });
+  });
+
+  it('offers the summary when another device ends the session', async () => {
+    const talk = await startTalk();
+    await renderRemote(talk);
+
+    await endSession(talk.presenter, talk);
+
+    expect(await screen.findByText('This session has ended')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'View summary' })).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake until the presenter leaves the remote', async () => {
+    const device = await renderRemote(await startTalk());
+    expect(device.wakeLock.isHeld).toBe(true);
+
+    await chooseMenuAction('Leave the remote');
+
+    await waitUntil(() => !device.wakeLock.isHeld);
+  });
+});

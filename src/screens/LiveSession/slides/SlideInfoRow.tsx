@@ -1,0 +1,99 @@
+import type { Session } from '@cuelight/domain/sessions';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { SlideImage } from '../../../components/SlideImage';
+import { Touchable } from '../../../components/Touchable';
+import type { CachedSlides } from '../../../hooks/useCachedSlides';
+import { sizes, space } from '../../../styles/designTokens';
+import { ElapsedTime } from '../ElapsedTime';
+
+const MAX_ROW_FONT_SCALE = 1.4;
+
+interface SlideInfoRowProps {
+  session: Session;
+  deck: CachedSlides;
+  slideIndex: number;
+  areNotesExpanded: boolean;
+  onNextSlidePress: () => void;
+  onNotesPress: () => void;
+}
+
+export function SlideInfoRow({
+  session,
+  deck,
+  slideIndex,
+  areNotesExpanded,
+  onNextSlidePress,
+  onNotesPress,
+}: SlideInfoRowProps) {
+  const { t } = useTranslation('remote');
+  const nextSlide = deck.slides?.[slideIndex + 1];
+  const notes = deck.slides?.[slideIndex]?.speakerNotes ?? '';
+  const isLastSlide = slideIndex === session.pageCount - 1;
+
+  return (
+    <View style={styles.row}>
+      <Touchable aria-label={t('menu.goToSlide')} onPress={onNextSlidePress}>
+        <SlideImage
+          uri={nextSlide && deck.getImageUri(nextSlide)}
+          style={styles.nextSlide}
+          testID="next-slide"
+        />
+        {isLastSlide && (
+          <View style={styles.lastSlide}>
+            <AppText variant="label" color="mutedText" align="center" maxFontSizeMultiplier={1.2}>
+              {t('slides.lastSlide')}
+            </AppText>
+          </View>
+        )}
+      </Touchable>
+      <View style={styles.details}>
+        <View style={styles.counterRow}>
+          <AppText
+            variant="bodyBold"
+            aria-live="polite"
+            maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+            isTabular
+          >
+            {`${slideIndex + 1} / ${session.pageCount}`}
+          </AppText>
+          <ElapsedTime startedAt={session.startedAt} />
+        </View>
+        <Touchable
+          aria-label={t('slides.speakerNotes')}
+          aria-expanded={areNotesExpanded}
+          onPress={onNotesPress}
+          style={styles.notes}
+        >
+          <AppText
+            variant="caption"
+            color={areNotesExpanded ? 'accent' : 'mutedText'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+            style={styles.notesText}
+          >
+            {areNotesExpanded ? t('slides.hideNotes') : notes || t('slides.noNotes')}
+          </AppText>
+          <Icon
+            name={areNotesExpanded ? 'chevron-up' : 'chevron-down'}
+            size={18}
+            color={areNotesExpanded ? 'accent' : 'mutedText'}
+          />
+        </Touchable>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.md },
+  nextSlide: { width: 96, marginTop: 2 },
+  lastSlide: { position: 'absolute', top: 2, width: 96, height: 54, justifyContent: 'center' },
+  details: { flex: 1 },
+  counterRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  notes: { flexDirection: 'row', alignItems: 'flex-start', minHeight: sizes.minTouchTarget },
+  notesText: { flex: 1 },
+});
