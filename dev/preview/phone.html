@@ -30,7 +30,7 @@
     <iframe
       src="/"
       title="Cuelight"
-      allow="microphone; clipboard-write; web-share; screen-wake-lock; autoplay; fullscreen"
+      allow="microphone; clipboard-write; screen-wake-lock; autoplay; fullscreen"
     ></iframe>
   </body>
 </html>

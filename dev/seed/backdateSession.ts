@@ -1,4 +1,9 @@
-import { getSessionCollectionPath, getSessionPath } from '@cuelight/domain/firestorePaths';
+import {
+  getDeckPath,
+  getPollSetPath,
+  getSessionCollectionPath,
+  getSessionPath,
+} from '@cuelight/domain/firestorePaths';
 import { participantSchema } from '@cuelight/domain/sessions';
 import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { queryDocuments } from '../../functions/src/core/documents';
@@ -59,7 +64,11 @@ async function resampleAudience(sessionId: string, mappings: TimeMapping[]): Pro
 }
 
 /** Moves an ended session that took seconds into the past, stretched to the length of a talk. */
-export async function backdateSession(sessionId: string, mappings: TimeMapping[]): Promise<void> {
+export async function backdateSession(
+  sessionId: string,
+  deckId: string,
+  mappings: TimeMapping[],
+): Promise<void> {
   const firestore = getAdminFirestore();
   const collections = (
     ['participants', 'pollRuns', 'questions', 'slideVisits', 'feedback'] as const
@@ -67,7 +76,9 @@ export async function backdateSession(sessionId: string, mappings: TimeMapping[]
   const leads = firestore.collection('leads').where('sessionId', '==', sessionId);
   const snapshots = await Promise.all([...collections, leads].map((query) => query.get()));
   const references = snapshots.flatMap(({ docs }) => docs.map(({ ref }) => ref));
-  references.push(firestore.doc(getSessionPath(sessionId)));
+  for (const path of [getSessionPath(sessionId), getDeckPath(deckId), getPollSetPath(deckId)]) {
+    references.push(firestore.doc(path));
+  }
   await Promise.all(references.map((reference) => backdateDocument(reference, mappings)));
   await resampleAudience(sessionId, mappings);
 }

@@ -163,6 +163,6 @@ export async function createPastSession(
   }
 
   await simulation.finish();
-  await backdateSession(session.sessionId, mappings);
+  await backdateSession(session.sessionId, deckId, mappings);
   return session;
 }

@@ -8,6 +8,9 @@ export async function startMetro(stack: LocalStack, supervisor: Supervisor): Pro
     name: 'metro',
     command: path.join(PROJECT_DIRECTORY, 'node_modules/.bin/react-native'),
     args: ['start', '--host', stack.host, '--port', String(stack.ports.metro), '--no-interactive'],
+    // Metro downloads the desktop shell of React Native DevTools at every start. This keeps the
+    // attempt on the stack's own address, and Metro falls back to opening DevTools in a browser.
+    environment: { https_proxy: stack.metroUrl },
   });
   await metro.waitUntilReady(() => isPortInUse(stack.host, stack.ports.metro));
 }

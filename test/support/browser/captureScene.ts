@@ -7,6 +7,7 @@ import { listAxeViolations } from './accessibility';
 
 const VIEWPORTS = {
   app: { small: { width: 320, height: 568 }, large: { width: 430, height: 932 } },
+  appLandscape: { small: { width: 568, height: 320 }, large: { width: 932, height: 430 } },
   web: { small: { width: 320, height: 568 }, large: { width: 1280, height: 800 } },
   projector: { small: { width: 1024, height: 768 }, large: { width: 1920, height: 1080 } },
 };
@@ -78,7 +79,7 @@ export async function captureScene(page: Page, sceneName: string, kind: SceneKin
       const image = await takeSettledScreenshot(page);
       images.push(image);
       await writeFile(path.join(outputDirectory, `${variantName}.png`), image);
-      if (kind !== 'app') {
+      if (kind === 'web' || kind === 'projector') {
         expect.soft(await listAxeViolations(page), `axe violations in ${variantName}`).toEqual([]);
       }
     }
