@@ -18,5 +18,5 @@ RUN mkdir /data && chown node /data
 USER node
 VOLUME /data
 EXPOSE 8080
-# By default V8 grows its young generation during a burst, past the 150 MB memory budget.
-CMD ["node", "--max-semi-space-size=4", "/app/main.cjs"]
+# With its default heap sizes, V8 defers collection during a burst and exceeds 150 MB.
+CMD ["node", "--max-semi-space-size=4", "--max-old-space-size=256", "/app/main.cjs"]

@@ -18,6 +18,8 @@ export const UPLOAD_EXPIRY_MS = 7 * 24 * HOUR_MS;
 
 // Longer than the idle timeout of clients and proxies, so they never reuse a closing connection.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+// A whole room connects at once; Node's default of 511 would make the rest wait for a retransmit.
+const CONNECTION_BACKLOG = 4_096;
 
 function createApp(storage: MediaStorage, configuration: Configuration): Express {
   const limitAddressRate = createRateLimiter(configuration.addressRequestsPerMinute);
@@ -56,7 +58,7 @@ export async function startMediaServer(configuration: Configuration): Promise<Se
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     createApp(storage, configuration),
   );
-  await once(server.listen(port, host), 'listening');
+  await once(server.listen({ port, host, backlog: CONNECTION_BACKLOG }), 'listening');
 
   const sweepTimer = setInterval(sweepUploads, HOUR_MS);
   server.on('close', () => clearInterval(sweepTimer));

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import type { Server } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -12,6 +12,8 @@ import { parseConfiguration } from '../../media-server/src/configuration';
 import { startMediaServer } from '../../media-server/src/startMediaServer';
 
 // Media servers of one test's own, for Vitest tests that need no emulators.
+
+const MEDIA_SERVER_DIRECTORY = path.resolve(__dirname, '../../media-server');
 
 export const TEST_MEDIA_SECRET = 'test-media-secret-of-at-least-32-characters';
 
@@ -66,14 +68,25 @@ export async function startTestMediaServer(environment: Record<string, string> =
 /** Bundles the server as its Dockerfile does. Returns the bundle's path. */
 export async function buildMediaServer(): Promise<string> {
   const outfile = path.join(await createTemporaryDirectory(), 'main.cjs');
-  const entryPoint = path.resolve(__dirname, '../../media-server/src/main.ts');
+  const entryPoint = path.join(MEDIA_SERVER_DIRECTORY, 'src/main.ts');
   await build({ entryPoints: [entryPoint], bundle: true, platform: 'node', outfile });
   return outfile;
 }
 
+async function readDockerfileNodeOptions(): Promise<string[]> {
+  const dockerfile = await readFile(path.join(MEDIA_SERVER_DIRECTORY, 'Dockerfile'), 'utf8');
+  return dockerfile.match(/--max-[\w-]+=\d+/g) ?? [];
+}
+
+/** The peak resident memory of a process. Linux only. */
+export async function readPeakMemoryBytes(pid: number | undefined): Promise<number> {
+  const status = await readFile(`/proc/${pid}/status`, 'utf8');
+  return Number(/VmHWM:\s+(\d+) kB/.exec(status)?.[1]) * 1024;
+}
+
 /** Runs the bundle as its Dockerfile does, in a process that the test may kill. */
 export async function spawnMediaServer(bundlePath: string, dataDirectory: string, port = '0') {
-  const child = spawn(process.execPath, ['--max-semi-space-size=4', bundlePath], {
+  const child = spawn(process.execPath, [...(await readDockerfileNodeOptions()), bundlePath], {
     env: { MEDIA_PORT: port, MEDIA_SECRET: TEST_MEDIA_SECRET, MEDIA_DATA_DIRECTORY: dataDirectory },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, it, vi } from 'vitest';
+import { FakeNetworkMonitor } from '../../../dev/fakes/FakeNetworkMonitor';
 import { deleteDeck } from '../../../functions/src/decks/deleteDeck';
 import { getMediaFileSize } from '../../../functions/src/media/mediaClient';
 import { getCaller, listDeckFiles, startImport } from '../../../test/support/deckImports';
@@ -28,7 +29,7 @@ async function createDevice() {
       mediaUrl: testStack.mediaUrl,
       functions: presenter.functions,
       fileSystem: { ...diskFileSystem, documentDirectory, uploadRange },
-      networkMonitor: { isOnline: () => true, subscribe: () => () => {} },
+      networkMonitor: new FakeNetworkMonitor(),
       queueStorage: {
         getItem: (key) => storedItems.get(key) ?? null,
         setItem: (key, value) => void storedItems.set(key, value),

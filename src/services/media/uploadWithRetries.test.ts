@@ -4,10 +4,12 @@ import { join } from 'node:path';
 import { OperationError } from '@cuelight/domain/errors';
 import { getDeckSourcePath, getTusUploadId } from '@cuelight/domain/mediaPaths';
 import { describe, expect, it } from 'vitest';
+import { FakeNetworkMonitor } from '../../../dev/fakes/FakeNetworkMonitor';
 import {
   FULL_DISK_ENVIRONMENT,
   buildMediaServer,
   createTemporaryDirectory,
+  readPeakMemoryBytes,
   signMediaToken,
   spawnMediaServer,
   startTestMediaServer,
@@ -42,7 +44,7 @@ async function createUpload(mediaUrl: string, sendSecondChunk?: SendChunk) {
         return (isReplaced ? sendSecondChunk : diskFileSystem.uploadRange)(range);
       },
     },
-    networkMonitor: { isOnline: () => true, subscribe: () => () => {} },
+    networkMonitor: new FakeNetworkMonitor(),
     authorize: async (size) => signMediaToken({ scope: 'upload', path: REMOTE_PATH, size }),
     onProgress: (progress) => progressEvents.push(progress),
     signal: new AbortController().signal,
@@ -203,7 +205,6 @@ describe('stops retrying', () => {
   });
 });
 
-// The peak comes from /proc.
 it.runIf(process.platform === 'linux')(
   'keeps the media server under 150 MB during a 200 MB upload',
   async () => {
@@ -214,9 +215,7 @@ it.runIf(process.platform === 'linux')(
 
     await uploadWithRetries(request);
 
-    const status = await readFile(`/proc/${server.pid}/status`, 'utf8');
-    const peakBytes = Number(/VmHWM:\s+(\d+) kB/.exec(status)?.[1]) * 1024;
     expect((await stat(join(dataDirectory, 'files', REMOTE_PATH))).size).toBe(200 * MEBIBYTE);
-    expect(peakBytes).toBeLessThan(150_000_000);
+    expect(await readPeakMemoryBytes(server.pid)).toBeLessThan(150_000_000);
   },
 );
