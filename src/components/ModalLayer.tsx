@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 
 import { useReducedMotion } from '../contexts/ReducedMotionProvider';
@@ -31,6 +31,7 @@ export function ModalLayer({
 }: ModalLayerProps) {
   const styles = useThemedStyles(createStyles);
   const durationMs = useReducedMotion() ? 1 : durationsMs.transition;
+  const { width, height } = useWindowDimensions();
   const isSheet = position === 'bottom';
 
   // A closed Modal still holds listeners, so it is mounted only until its animation ends.
@@ -52,6 +53,8 @@ export function ModalLayer({
         onHidden?.();
       }}
       customBackdrop={<Pressable aria-hidden onPress={onClose} style={styles.backdrop} />}
+      deviceWidth={width}
+      deviceHeight={height}
       backdropOpacity={1}
       animationIn={isSheet ? 'slideInUp' : 'fadeIn'}
       animationOut={isSheet ? 'slideOutDown' : 'fadeOut'}

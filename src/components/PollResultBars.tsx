@@ -18,33 +18,30 @@ interface PollResultBarsProps {
   correctChoices?: readonly number[] | null;
 }
 
-export const PollResultBars = memo(function PollResultBars({
-  labels,
-  counts,
-  responseCount,
-  correctChoices,
-}: PollResultBarsProps) {
-  const highestCount = Math.max(...counts, 1);
-  const isQuiz = !!correctChoices?.length;
+export const PollResultBars = memo(
+  ({ labels, counts, responseCount, correctChoices }: PollResultBarsProps) => {
+    const highestCount = Math.max(...counts, 1);
+    const isQuiz = !!correctChoices?.length;
 
-  return (
-    <View style={styles.list}>
-      {labels.map((label, index) => {
-        const count = counts[index] ?? 0;
-        return (
-          <ResultBar
-            key={index}
-            label={label}
-            count={count}
-            percentage={getPercentage(count, responseCount)}
-            isLeading={!isQuiz && count === highestCount}
-            isCorrect={correctChoices?.includes(index) ?? false}
-          />
-        );
-      })}
-    </View>
-  );
-});
+    return (
+      <View style={styles.list}>
+        {labels.map((label, index) => {
+          const count = counts[index] ?? 0;
+          return (
+            <ResultBar
+              key={index}
+              label={label}
+              count={count}
+              percentage={getPercentage(count, responseCount)}
+              isLeading={!isQuiz && count === highestCount}
+              isCorrect={correctChoices?.includes(index) ?? false}
+            />
+          );
+        })}
+      </View>
+    );
+  },
+);
 
 interface ResultBarProps {
   label: string;
@@ -54,13 +51,7 @@ interface ResultBarProps {
   isCorrect: boolean;
 }
 
-const ResultBar = memo(function ResultBar({
-  label,
-  count,
-  percentage,
-  isLeading,
-  isCorrect,
-}: ResultBarProps) {
+const ResultBar = memo(({ label, count, percentage, isLeading, isCorrect }: ResultBarProps) => {
   const { t } = useTranslation();
   const { formatNumber, formatPercentage } = useFormatters();
   const isHighlighted = isLeading || isCorrect;

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../contexts/ColorSchemeProvider';
@@ -14,11 +15,12 @@ interface ProgressBarProps {
 
 export function ProgressBar({ fraction, color = 'accent', accessibilityLabel }: ProgressBarProps) {
   const palette = usePalette();
+  const [trackWidth, setTrackWidth] = useState(0);
   const boundedFraction = Math.min(Math.max(fraction, 0), 1);
   // Sliding a full-width fill keeps its rounded end and animates without the JavaScript thread.
   const translateX = useAnimatedNumber(boundedFraction, durationsMs.resultBar).interpolate({
     inputRange: [0, 1],
-    outputRange: ['-100%', '0%'],
+    outputRange: [-trackWidth, 0],
   });
 
   return (
@@ -30,10 +32,15 @@ export function ProgressBar({ fraction, color = 'accent', accessibilityLabel }: 
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(boundedFraction * 100)}
+      onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
       style={[styles.track, { backgroundColor: palette.line }]}
     >
       <Animated.View
-        style={[styles.fill, { backgroundColor: palette[color], transform: [{ translateX }] }]}
+        style={[
+          styles.fill,
+          trackWidth === 0 && styles.unmeasured,
+          { backgroundColor: palette[color], transform: [{ translateX }] },
+        ]}
       />
     </View>
   );
@@ -42,4 +49,5 @@ export function ProgressBar({ fraction, color = 'accent', accessibilityLabel }: 
 const styles = StyleSheet.create({
   track: { height: sizes.resultBarHeight, borderRadius: radius.pill, overflow: 'hidden' },
   fill: { flex: 1, borderRadius: radius.pill },
+  unmeasured: { opacity: 0 },
 });

@@ -16,12 +16,7 @@ interface SlideImageProps {
   testID?: string;
 }
 
-export const SlideImage = memo(function SlideImage({
-  uri,
-  accessibilityLabel,
-  style,
-  testID,
-}: SlideImageProps) {
+export const SlideImage = memo(({ uri, accessibilityLabel, style, testID }: SlideImageProps) => {
   const styles = useThemedStyles(createStyles);
   const isOnline = useIsOnline();
   const [failure, setFailure] = useState<{ uri: string; wasOnline: boolean } | null>(null);

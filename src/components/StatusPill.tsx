@@ -6,7 +6,7 @@ import { toneColors, type Tone } from '../styles/tones';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-interface StatusPillProps {
+export interface StatusPillProps {
   label: string;
   tone?: Tone;
   icon?: IconName;

@@ -1,12 +1,13 @@
 import type { SharedFile, SharedLink, ShareSheet } from '../../../src/services/device/ShareSheet';
 import type { BrowserFileSystem } from './BrowserFileSystem';
+import { showNotice } from './showNotice';
 
-/** Desktop browsers have no share sheet, so text is offered for copying and files download. */
+/** Desktop browsers have no share sheet, so text is shown and files are downloaded. */
 export class BrowserShareSheet implements ShareSheet {
   constructor(private readonly fileSystem: BrowserFileSystem) {}
 
   async shareText(text: string): Promise<void> {
-    window.prompt('On a phone, the share sheet opens with:', text);
+    showNotice(`On a phone, the share sheet opens with: ${text}`);
   }
 
   shareLink({ url }: SharedLink): Promise<void> {

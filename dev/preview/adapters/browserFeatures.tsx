@@ -5,6 +5,7 @@ import type { Haptics } from '../../../src/services/device/Haptics';
 import type { MicrophonePermission } from '../../../src/services/device/MicrophonePermission';
 import type { NetworkMonitor } from '../../../src/services/device/NetworkMonitor';
 import type { WakeLock } from '../../../src/services/device/WakeLock';
+import { showNotice } from './showNotice';
 
 const VIBRATION_DURATION_MS = 10;
 const IFRAME_STYLE = { width: '100%', height: '100%', border: 0 };
@@ -55,7 +56,7 @@ export const browserMicrophonePermission: MicrophonePermission = {
     }
   },
   async openSettings() {
-    window.alert('On a phone, the system settings open. Here, use the site settings.');
+    showNotice('On a phone, the system settings open. Here, use the site settings.');
   },
 };
 

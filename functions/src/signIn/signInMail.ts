@@ -49,7 +49,7 @@ export function createSignInMail(
     html: `<!doctype html>
 <html lang="${language}">
 <body style="margin:0;padding:32px 24px;background:${colors.page};color:${colors.text};font:15px/1.5 system-ui,sans-serif">
-<div style="max-width:440px;margin:0 auto">
+<div style="max-width:440px;margin:0 auto;overflow-wrap:anywhere">
 <h1 style="margin:0 0 12px;font-size:24px;font-weight:800">${subject}</h1>
 <p>${openLink} <strong>${escapeHtml(link.email)}</strong>.</p>
 <p style="margin:24px 0"><a href="${escapeHtml(url)}" style="display:inline-block;padding:14px 32px;border-radius:999px;background:${colors.accent};color:${colors.onAccent};font-weight:700;text-decoration:none">${button}</a></p>

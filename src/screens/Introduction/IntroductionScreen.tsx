@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -30,10 +30,10 @@ export function IntroductionScreen({ navigation }: SignInScreenProps<'Introducti
   const [pageIndex, setPageIndex] = useState(0);
   const isLastPage = pageIndex === PAGES.length - 1;
 
-  function showNextPage() {
-    setPageIndex(pageIndex + 1);
-    pagerRef.current?.scrollTo({ x: (pageIndex + 1) * pageWidth, animated: !isMotionReduced });
-  }
+  // Also follows `pageWidth`, so that the page stays aligned when the device is rotated.
+  useEffect(() => {
+    pagerRef.current?.scrollTo({ x: pageIndex * pageWidth, animated: !isMotionReduced });
+  }, [pageIndex, pageWidth, isMotionReduced]);
 
   function skipToSignIn() {
     dispatch(completeIntroduction());
@@ -60,7 +60,7 @@ export function IntroductionScreen({ navigation }: SignInScreenProps<'Introducti
       footer={
         <Button
           label={t(isLastPage ? 'introduction.start' : 'introduction.next')}
-          onPress={isLastPage ? continueToSignUp : showNextPage}
+          onPress={isLastPage ? continueToSignUp : () => setPageIndex(pageIndex + 1)}
         />
       }
     >

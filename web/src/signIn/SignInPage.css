@@ -1,4 +1,6 @@
 .sign-in-code {
+  width: 100%;
+  margin-top: var(--space-md);
   padding: var(--space-xl);
   border-radius: var(--radius-lg);
   background: var(--color-surface);

@@ -49,14 +49,14 @@ export function SignInPage({ link }: { link: SignInLink | null }) {
         description={t('description')}
       >
         <LinkButton href={getSignInAppUrl(link)}>{t('openApp')}</LinkButton>
+        <div class="sign-in-code stack stack--tight">
+          <p class="muted">{t('typeCode')}</p>
+          <p class="sign-in-code__value tabular" translate={false}>
+            {formatSignInCode(link.code)}
+          </p>
+          <p class="muted caption">{t('lifetime', { minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}</p>
+        </div>
       </StatusMessage>
-      <div class="sign-in-code stack stack--tight">
-        <p class="muted">{t('typeCode')}</p>
-        <p class="sign-in-code__value tabular" translate={false}>
-          {formatSignInCode(link.code)}
-        </p>
-        <p class="muted caption">{t('lifetime', { minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}</p>
-      </div>
     </NarrowPage>
   );
 }
