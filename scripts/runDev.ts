@@ -5,7 +5,11 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { DEV_LOGINS } from '../dev/seed/devLogins';
 import { LOOPBACK_HOST } from '../dev/stack/addresses';
-import { getSelectionEnvironment } from '../dev/stack/environment';
+import {
+  getAdminEnvironment,
+  getFunctionsEnvironment,
+  getSelectionEnvironment,
+} from '../dev/stack/environment';
 import { getLocalStack, PROJECT_DIRECTORY, type LocalStack } from '../dev/stack/localStack';
 import { listMissingOptionalPrograms } from '../dev/stack/prerequisites';
 import { prepareStack, startBackend } from '../dev/stack/startBackend';
@@ -79,6 +83,13 @@ void runSupervised(async (supervisor) => {
   if (!(await runCommand(process.execPath, seedArguments, supervisor.signal))) {
     throw new Error(`The sample data could not be created. See the logs in ${stack.logDirectory}`);
   }
+
+  supervisor.startProcess(stack, {
+    name: 'schedules',
+    command: process.execPath,
+    args: ['--import', 'tsx', 'dev/stack/runSchedules.ts'],
+    environment: { ...getAdminEnvironment(stack), ...getFunctionsEnvironment(stack) },
+  });
 
   printSummary(stack);
   await supervisor.waitForAbort();

@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -60,6 +61,7 @@ export async function createReadyDeck(
   const slides: Slide[] = [];
   for (let index = 0; index < pageCount; index++) {
     const sampleSlide = sampleSlides[index % sampleSlides.length];
+    assert(sampleSlide, 'The stack converted no sample slides');
     const fields = {
       ownerId,
       index,
@@ -67,7 +69,7 @@ export async function createReadyDeck(
       width: sampleSlide.width,
       height: sampleSlide.height,
       text: sampleSlide.text,
-      speakerNotes: SAMPLE_SLIDES[sampleSlide.index].speakerNotes,
+      speakerNotes: SAMPLE_SLIDES[sampleSlide.index]?.speakerNotes ?? '',
       video: null,
       isLowResolution: false,
     };
@@ -86,7 +88,7 @@ export async function createReadyDeck(
     notices: [],
     revisionId,
     pendingRevision: null,
-    coverImagePath: slides[0].imagePath,
+    coverImagePath: slides[0]?.imagePath ?? null,
   });
   batch.create(firestore.doc(getPollSetPath(deckId)), {
     ...commonFields,
