@@ -23,6 +23,7 @@ export type AppStackParamList = {
 
   Import: { replacedDeckId: string } | undefined;
   DeckDetail: { deckId: string };
+  DeckPolls: { deckId: string };
   SlideEditor: { deckId: string; slideIndex: number };
   PollEditor: {
     pollSetId: string;

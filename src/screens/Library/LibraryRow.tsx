@@ -35,7 +35,7 @@ export const LibraryRow = memo(function LibraryRow({
       }
       trailing={
         <IconButton
-          icon="dots-vertical"
+          icon="dots-horizontal"
           label={t('library.itemActions', { title: item.title })}
           color="mutedText"
           size={20}

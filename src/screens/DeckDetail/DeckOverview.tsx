@@ -1,0 +1,144 @@
+import type { ConversionNotice, Deck } from '@cuelight/domain/decks';
+import type { Poll } from '@cuelight/domain/polls';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import type { IconName } from '../../components/Icon';
+import { DetailHeading } from '../../components/library/DetailHeading';
+import { SlidePickerSheet } from '../../components/library/SlidePickerSheet';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useModal } from '../../hooks/useModal';
+import { useAppNavigation } from '../../navigation/routes';
+import { selectDeckUpload } from '../../store/deckUploadsSlice';
+import { useAppSelector } from '../../store/hooks';
+import { space } from '../../styles/designTokens';
+import { ConversionCard } from './ConversionCard';
+import { ConversionFailureCard } from './ConversionFailureCard';
+import { UploadCard } from './UploadCard';
+
+const NOTICE_ICONS: Record<ConversionNotice, IconName> = {
+  animationsFlattened: 'animation-outline',
+  embeddedVideosFlattened: 'video-off-outline',
+  lowResolutionSlides: 'image-size-select-small',
+};
+
+interface ImportStatusProps {
+  deck: Deck;
+  onChooseFile: () => void;
+  onCancelImport: () => void;
+  onDelete: () => void;
+}
+
+/** Everything above the slides: the title, the import's state, notices and shortcuts. */
+export function DeckOverview({ polls, ...statusProps }: ImportStatusProps & { polls: Poll[] }) {
+  const { deck } = statusProps;
+  const { t } = useTranslation('prepare');
+  const { formatFileSize } = useFormatters();
+  const navigation = useAppNavigation();
+  const slidePicker = useModal();
+  const isReady = deck.status === 'ready';
+  const detachedPollCount = polls.filter((poll) => poll.afterSlideIndex === null).length;
+
+  const fileSize = formatFileSize(deck.fileSize);
+  const fileFact = deck.sourceType ? `${deck.sourceType.toUpperCase()}, ${fileSize}` : fileSize;
+  const facts = [
+    ...(isReady ? [t('slideCount', { count: deck.pageCount })] : []),
+    ...(polls.length > 0 ? [t('pollCount', { count: polls.length })] : []),
+    fileFact,
+  ];
+
+  return (
+    <>
+      <DetailHeading title={deck.title} facts={facts} />
+      <View style={styles.sections}>
+        {isReady && (
+          <View style={styles.shortcuts}>
+            <Button
+              variant="tinted"
+              size="small"
+              icon="plus"
+              label={t('deck.addPollAfterSlide')}
+              onPress={() => slidePicker.open()}
+            />
+            <Button
+              variant="outline"
+              size="small"
+              icon="microphone-outline"
+              label={t('deck.recordings')}
+              onPress={() => navigation.navigate('RecordingList', { deckId: deck.id })}
+            />
+          </View>
+        )}
+        <ImportStatus {...statusProps} />
+        {deck.notices.map((notice) => (
+          <Banner
+            key={notice}
+            isRounded
+            tone={notice === 'lowResolutionSlides' ? 'warning' : 'neutral'}
+            icon={NOTICE_ICONS[notice]}
+            message={t(`notice.${notice}`)}
+          />
+        ))}
+        {detachedPollCount > 0 && (
+          <Banner
+            isRounded
+            tone="neutral"
+            icon="poll"
+            message={t('deck.detachedPolls', { count: detachedPollCount })}
+            action={{
+              label: t('deck.showPolls'),
+              onPress: () => navigation.navigate('DeckPolls', { deckId: deck.id }),
+            }}
+          />
+        )}
+      </View>
+      <SlidePickerSheet
+        isVisible={slidePicker.isVisible}
+        deck={deck}
+        onClose={slidePicker.close}
+        onSelect={(slideIndex) =>
+          navigation.navigate('PollEditor', {
+            pollSetId: deck.id,
+            afterSlideIndex: slideIndex ?? undefined,
+          })
+        }
+      />
+    </>
+  );
+}
+
+function ImportStatus({ deck, onChooseFile, onCancelImport, onDelete }: ImportStatusProps) {
+  const upload = useAppSelector((state) => selectDeckUpload(state, deck.id));
+  const revision = deck.pendingRevision;
+
+  switch (revision?.status) {
+    case undefined:
+      return null;
+    case 'uploading':
+      return <UploadCard upload={upload} onChooseFile={onChooseFile} onCancel={onCancelImport} />;
+    case 'processing':
+      return (
+        <ConversionCard
+          revision={revision}
+          isReplacement={deck.revisionId !== null}
+          onCancel={onCancelImport}
+        />
+      );
+    case 'failed':
+      return (
+        <ConversionFailureCard
+          deck={deck}
+          error={revision.error ?? 'conversionFailed'}
+          onChooseFile={onChooseFile}
+          onDelete={onDelete}
+        />
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});
