@@ -1,4 +1,5 @@
 import type { ConversionError, ConversionNotice, SourceType } from '@cuelight/domain/decks';
+import type { Archive } from './archive/readArchive';
 
 export interface SlideImages {
   /** Absolute paths of WebP files whose long edge is 1920, 960 and 480 px. */
@@ -69,4 +70,17 @@ export interface DeckContent {
   slides: SourceSlide[];
   hasAnimations: boolean;
   hasVideos: boolean;
+}
+
+/** What one run of LibreOffice exports. */
+export interface Batch {
+  archive: Archive;
+  /** One-based, such as 5-12. All pages if absent. */
+  pageRange?: string;
+}
+
+export interface ReadDeck {
+  content: DeckContent;
+  /** Their exported pages are together the deck's slides. */
+  batches: Batch[];
 }

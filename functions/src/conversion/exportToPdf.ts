@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
@@ -10,20 +10,12 @@ import { DeckConversionError, getErrorMessage, isSystemError } from './DeckConve
 // Naming the filter keeps LibreOffice from opening the archive as any other format.
 const IMPORT_FILTERS = { pptx: 'Impress MS PowerPoint 2007 XML', key: 'Apple Keynote' };
 
-const PROFILE_SETTINGS = [
-  // By default LibreOffice fetches linked URLs and embeds linked local files.
-  ['Security/Scripting', 'BlockUntrustedRefererLinks', true],
-  ['Security/Scripting', 'DisableMacrosExecution', true],
-  ['Security/Scripting', 'DisableActiveContent', true],
-  // Resampling images is the slowest part of the export, and PDFium scales them anyway.
-  ['Filter/PDF/Export', 'ReduceImageResolution', false],
-  ['Filter/PDF/Export', 'ExportHiddenSlides', false],
-  ['Filter/PDF/Export', 'ExportNotes', false],
-  ['Filter/PDF/Export', 'UseTaggedPDF', false],
-  // Decoded images beyond this many bytes move to disk, once unused for a second.
-  ['Cache/GraphicManager', 'GraphicMemoryLimit', 100_000_000],
-  ['Cache/GraphicManager', 'GraphicAllowedIdleTime', 1],
-] as const;
+// By default LibreOffice fetches linked URLs and embeds linked local files.
+const SECURITY_SETTINGS = [
+  'BlockUntrustedRefererLinks',
+  'DisableMacrosExecution',
+  'DisableActiveContent',
+];
 
 export class LibreOfficeMissingError extends DeckConversionError {
   constructor() {
@@ -35,10 +27,10 @@ export class LibreOfficeMissingError extends DeckConversionError {
 }
 
 async function createProfile(profileDirectory: string): Promise<void> {
-  const items = PROFILE_SETTINGS.map(
-    ([path, name, value]) =>
-      `<item oor:path="/org.openoffice.Office.Common/${path}">` +
-      `<prop oor:name="${name}" oor:op="fuse"><value>${value}</value></prop></item>`,
+  const items = SECURITY_SETTINGS.map(
+    (name) =>
+      '<item oor:path="/org.openoffice.Office.Common/Security/Scripting">' +
+      `<prop oor:name="${name}" oor:op="fuse"><value>true</value></prop></item>`,
   );
   await mkdir(join(profileDirectory, 'user'), { recursive: true });
   await writeFile(
@@ -50,16 +42,33 @@ ${items.join('\n')}
   );
 }
 
-interface ExportOptions {
+function createExportFilter(pageRange: string | undefined): string {
+  const disabled = { type: 'boolean', value: 'false' };
+  const filterOptions = {
+    // Resampling images is the slowest part of the export, and PDFium scales them anyway.
+    ReduceImageResolution: disabled,
+    ExportHiddenSlides: disabled,
+    ExportNotes: disabled,
+    UseTaggedPDF: disabled,
+    PageRange: pageRange && { type: 'string', value: pageRange },
+  };
+  return `pdf:impress_pdf_Export:${JSON.stringify(filterOptions)}`;
+}
+
+export interface BatchFile {
   deckPath: string;
+  pageRange?: string;
+}
+
+interface ExportOptions extends BatchFile {
   sourceType: DeckContent['sourceType'];
   workDirectory: string;
   fontConfigurationPath: string;
 }
 
-/** Converts a deck with LibreOffice and returns the path of the PDF. */
+/** Converts a deck with LibreOffice, deletes it and returns the path of the PDF. */
 export async function exportToPdf(options: ExportOptions): Promise<string> {
-  const { deckPath, sourceType, workDirectory, fontConfigurationPath } = options;
+  const { deckPath, pageRange, sourceType, workDirectory, fontConfigurationPath } = options;
   // LibreOffice instances that share a profile hand their work to the first one.
   const profileDirectory = join(workDirectory, 'profile');
   await createProfile(profileDirectory);
@@ -69,7 +78,7 @@ export async function exportToPdf(options: ExportOptions): Promise<string> {
     '--headless',
     '--norestore',
     `--infilter=${IMPORT_FILTERS[sourceType]}`,
-    ...['--convert-to', 'pdf:impress_pdf_Export', '--outdir', workDirectory, deckPath],
+    ...['--convert-to', createExportFilter(pageRange), '--outdir', workDirectory, deckPath],
   ];
   // LibreOffice parses untrusted files, so it gets none of the server's secrets.
   const env = {
@@ -91,5 +100,7 @@ export async function exportToPdf(options: ExportOptions): Promise<string> {
   if (!existsSync(pdfPath)) {
     throw new DeckConversionError('conversionFailed', 'LibreOffice could not load the deck');
   }
+  // On Cloud Run the temporary directory counts as memory.
+  await rm(deckPath);
   return pdfPath;
 }

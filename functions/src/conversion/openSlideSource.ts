@@ -6,7 +6,7 @@ import { exportToPdf, LibreOfficeMissingError } from './exportToPdf';
 import { writeFontConfiguration } from './fontSubstitutions';
 import { getLogicalText } from './getLogicalText';
 import { hasLostContent } from './keynote/hasLostContent';
-import { PdfDocument } from './pdf/PdfDocument';
+import { loadPdfium, PdfDocument } from './pdf/PdfDocument';
 import { type Bitmap, decodeImage, LONG_EDGE_PIXELS } from './slideImages';
 
 export interface RenderedSlide {
@@ -23,20 +23,29 @@ export interface SlideSource {
   renderSlide: (index: number) => Promise<RenderedSlide>;
 }
 
-async function openPdf(path: string, fontConfigurationPath: string): Promise<SlideSource> {
-  const document = await PdfDocument.open(path, fontConfigurationPath);
-  assertPageCount(document.pageCount);
-  document.assertPageSizes();
-  return {
-    sourceType: 'pdf',
-    pageCount: document.pageCount,
-    notices: [],
-    renderSlide: async (index) => ({
-      ...document.renderPage(index, LONG_EDGE_PIXELS.large),
-      speakerNotes: '',
-      isLowResolution: false,
-    }),
+function getItem<Item>(items: Item[], index: number): Item {
+  const item = items[index];
+  if (item === undefined) {
+    throw new RangeError(`index ${index} is outside 0..${items.length - 1}`);
+  }
+  return item;
+}
+
+/** Opens the pages of the files as one deck. */
+async function openPdfFiles(paths: string[], fontConfigurationPath: string): Promise<SlideSource> {
+  const library = await loadPdfium(fontConfigurationPath);
+  const pages = paths.flatMap((path) => {
+    const document = PdfDocument.open(library, path);
+    assertPageCount(document.pageCount);
+    document.assertPageSizes();
+    return Array.from({ length: document.pageCount }, (_, pageIndex) => ({ document, pageIndex }));
+  });
+  const renderSlide = async (index: number): Promise<RenderedSlide> => {
+    const { document, pageIndex } = getItem(pages, index);
+    const page = document.renderPage(pageIndex, LONG_EDGE_PIXELS.large);
+    return { ...page, speakerNotes: '', isLowResolution: false };
   };
+  return { sourceType: 'pdf', pageCount: pages.length, notices: [], renderSlide };
 }
 
 function getNotices({ hasAnimations, hasVideos }: DeckContent): ConversionNotice[] {
@@ -55,7 +64,7 @@ function combineWithExport(deck: DeckContent, exported: SlideSource): SlideSourc
     );
   }
   const renderSlide = async (index: number): Promise<RenderedSlide> => {
-    const { text = '', speakerNotes = '', reference } = deck.slides[index] ?? {};
+    const { text = '', speakerNotes, reference } = getItem(deck.slides, index);
     const page = await exported.renderSlide(index);
     const slide = { ...page, text: getLogicalText(page.text, text), speakerNotes };
     if (!reference || !(await hasLostContent(slide.bitmap, reference))) {
@@ -77,10 +86,7 @@ function openEmbeddedImages(deck: DeckContent): SlideSource | null {
     return null;
   }
   const renderSlide = async (index: number): Promise<RenderedSlide> => {
-    const slide = slides[index];
-    if (!slide) {
-      throw new RangeError(`index ${index} is outside 0..${slides.length - 1}`);
-    }
+    const slide = getItem(slides, index);
     const bitmap = await decodeImage(slide.image);
     return { bitmap, text: '', speakerNotes: slide.speakerNotes, isLowResolution: true };
   };
@@ -96,15 +102,21 @@ export async function openSlideSource(job: ConversionJob): Promise<SlideSource> 
   const { inputPath, workDirectory } = job;
   const fontConfigurationPath = await writeFontConfiguration(workDirectory);
   if ((await detectContainer(inputPath)) === 'pdf') {
-    return openPdf(inputPath, fontConfigurationPath);
+    return openPdfFiles([inputPath], fontConfigurationPath);
   }
 
   // Loaded here so that a PDF does not wait for the ZIP, XML and protobuf libraries.
   const { prepareDeck } = await import('./prepareDeck');
   const deck = await prepareDeck(inputPath, workDirectory);
   try {
-    const pdfPath = await exportToPdf({ ...deck, workDirectory, fontConfigurationPath });
-    return combineWithExport(deck, await openPdf(pdfPath, fontConfigurationPath));
+    const { sourceType, batchFiles } = deck;
+    const pdfPaths: string[] = [];
+    for (const batchFile of batchFiles) {
+      pdfPaths.push(
+        await exportToPdf({ ...batchFile, sourceType, workDirectory, fontConfigurationPath }),
+      );
+    }
+    return combineWithExport(deck, await openPdfFiles(pdfPaths, fontConfigurationPath));
   } catch (error) {
     const hasExportFailed =
       error instanceof DeckConversionError &&

@@ -24,14 +24,20 @@ function getResidentBytes(processId: string): number {
   return Number(kibibytes ?? 0) * 1024;
 }
 
-/** Returns 0 outside Linux, so memory is not limited there. */
-export function getProcessGroupMemoryBytes(groupId: number): number {
-  if (process.platform !== 'linux') {
-    return 0;
-  }
-  return readdirSync('/proc')
-    .filter((name) => /^\d+$/.test(name) && getGroupId(name) === groupId)
-    .reduce((total, processId) => total + getResidentBytes(processId), 0);
+/** Returns a function that sums the group's resident bytes. Outside Linux that sum is always 0. */
+export function createMemoryMeter(groupId: number): () => number {
+  // A process's group is looked up once, since the meter is polled.
+  let groupByProcess = new Map<string, number>();
+  return () => {
+    const names = process.platform === 'linux' ? readdirSync('/proc') : [];
+    const processIds = names.filter((name) => /^\d+$/.test(name));
+    groupByProcess = new Map(
+      processIds.map((id) => [id, groupByProcess.get(id) ?? getGroupId(id)]),
+    );
+    return processIds
+      .filter((id) => groupByProcess.get(id) === groupId)
+      .reduce((total, id) => total + getResidentBytes(id), 0);
+  };
 }
 
 export function killProcessGroup(groupId: number): void {

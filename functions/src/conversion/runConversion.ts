@@ -12,8 +12,9 @@ import { normalizeText } from './normalizeText';
 import { openSlideSource, type SlideSource } from './openSlideSource';
 import { writeSlideImages } from './slideImages';
 
-// PDFium renders on this thread while libuv's four threads encode the slides before it.
-const SLIDE_CONCURRENCY = 4;
+// PDFium renders on this thread while libuv's four threads encode the slides before it. Two more
+// slides than threads keep them busy during a render.
+const SLIDE_CONCURRENCY = 6;
 
 async function convertSlide(
   source: SlideSource,

@@ -4,7 +4,8 @@ import type { SlideImages } from './conversionTypes';
 
 export const LONG_EDGE_PIXELS = { large: 1920, medium: 960, small: 480 } as const;
 
-const WEBP_OPTIONS = { quality: 82, effort: 2 };
+// Encoding takes most of a conversion's time. Effort 2 takes a third longer to save a tenth.
+const WEBP_OPTIONS = { quality: 82, effort: 1 };
 
 /** Interleaved 8-bit RGB. */
 export interface Bitmap {
@@ -22,35 +23,41 @@ export function openBitmap({ pixels, width, height }: Bitmap): Sharp {
   return sharp(pixels, { raw: { width, height, channels: 3 } });
 }
 
-/** Decodes an image file and scales it to the size of the large slide image. */
-export async function decodeImage(image: Buffer): Promise<Bitmap> {
-  const { data, info } = await sharp(image)
-    .resize(LONG_EDGE_PIXELS.large, LONG_EDGE_PIXELS.large, { fit: 'inside' })
-    .flatten({ background: 'white' })
-    .toColourspace('srgb')
+async function resizeToBitmap(image: Sharp, longEdge: number): Promise<Bitmap> {
+  const { data, info } = await image
+    .resize(longEdge, longEdge, { fit: 'inside' })
     .raw()
     .toBuffer({ resolveWithObject: true });
   return { pixels: data, width: info.width, height: info.height };
 }
 
+/** Decodes an image file and scales it to the size of the large slide image. */
+export function decodeImage(image: Buffer): Promise<Bitmap> {
+  const opaqueImage = sharp(image).flatten({ background: 'white' }).toColourspace('srgb');
+  return resizeToBitmap(opaqueImage, LONG_EDGE_PIXELS.large);
+}
+
 export async function writeSlideImages(
-  bitmap: Bitmap,
+  large: Bitmap,
   slideIndex: number,
   outputDirectory: string,
 ): Promise<SlideImages> {
-  const writeImage = async (longEdge: number) => {
+  const writeImage = async (bitmap: Bitmap, longEdge: number) => {
     const slideNumber = String(slideIndex + 1).padStart(3, '0');
     const path = join(outputDirectory, `slide-${slideNumber}-${longEdge}.webp`);
-    await openBitmap(bitmap)
-      .resize(longEdge, longEdge, { fit: 'inside' })
-      .webp(WEBP_OPTIONS)
-      .toFile(path);
+    await openBitmap(bitmap).webp(WEBP_OPTIONS).toFile(path);
     return path;
   };
-  const [large, medium, small] = await Promise.all([
-    writeImage(LONG_EDGE_PIXELS.large),
-    writeImage(LONG_EDGE_PIXELS.medium),
-    writeImage(LONG_EDGE_PIXELS.small),
+  const medium = await resizeToBitmap(openBitmap(large), LONG_EDGE_PIXELS.medium);
+  const small = await resizeToBitmap(openBitmap(medium), LONG_EDGE_PIXELS.small);
+  const [largePath, mediumPath, smallPath] = await Promise.all([
+    writeImage(large, LONG_EDGE_PIXELS.large),
+    writeImage(medium, LONG_EDGE_PIXELS.medium),
+    writeImage(small, LONG_EDGE_PIXELS.small),
   ]);
-  return { imagePaths: { large, medium, small }, width: bitmap.width, height: bitmap.height };
+  return {
+    imagePaths: { large: largePath, medium: mediumPath, small: smallPath },
+    width: large.width,
+    height: large.height,
+  };
 }

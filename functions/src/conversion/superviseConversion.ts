@@ -7,7 +7,7 @@ import type {
   ConversionOutcome,
   ProgressMessage,
 } from './conversionTypes';
-import { getProcessGroupMemoryBytes, killProcessGroup } from './processGroup';
+import { createMemoryMeter, killProcessGroup } from './processGroup';
 
 const MEMORY_POLL_INTERVAL_MS = 100;
 const STDERR_TAIL_LENGTH = 2000;
@@ -35,6 +35,8 @@ export function superviseConversion(
   return new Promise((resolve, reject) => {
     const child = fork(PROCESS_ENTRY_URL, [job.inputPath, job.outputDirectory, job.workDirectory], {
       detached: true,
+      // Otherwise glibc keeps the memory of freed image buffers in one arena for each thread.
+      env: { ...process.env, MALLOC_ARENA_MAX: '2' },
       stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
     });
     child.on('error', reject);
@@ -58,8 +60,9 @@ export function superviseConversion(
     };
 
     const jobTimer = setTimeout(() => failOnLimit('timeoutMs'), limits.timeoutMs);
+    const measureMemoryBytes = createMemoryMeter(groupId);
     const memoryTimer = setInterval(() => {
-      if (getProcessGroupMemoryBytes(groupId) > limits.maxMemoryBytes) {
+      if (measureMemoryBytes() > limits.maxMemoryBytes) {
         failOnLimit('maxMemoryBytes');
       }
     }, MEMORY_POLL_INTERVAL_MS);

@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import { crc32 } from 'node:zlib';
 import { type Entry, fromBufferPromise, openPromise, type ZipFile } from 'yauzl';
 import { CONVERSION_LIMITS } from '../conversionLimits';
@@ -66,14 +65,22 @@ export async function openArchiveBuffer(content: Buffer): Promise<Archive> {
   return listEntries(await fromBufferPromise(content));
 }
 
-/** Reads a whole entry into memory. */
+export async function readEntry(entry: ArchiveEntry): Promise<Buffer> {
+  const chunks: Buffer[] = [];
+  for await (const chunk of entry.readChunks()) {
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks);
+}
+
+/** Reads an entry that must exist and is small enough to parse. */
 export async function readPart(archive: Archive, name: string): Promise<Buffer> {
   const entry = archive.get(name);
   if (!entry) {
     throw new DeckConversionError('corrupt', `the archive has no ${name}`);
   }
   assertWithinLimit(`${name}: byteCount`, entry.byteCount, CONVERSION_LIMITS.maxPartBytes);
-  return buffer(entry.readChunks());
+  return readEntry(entry);
 }
 
 export function setPart(archive: Archive, name: string, content: Buffer): void {

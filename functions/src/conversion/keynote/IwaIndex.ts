@@ -42,6 +42,20 @@ export class IwaIndex {
     return this.objectById.get(id)?.type;
   }
 
+  /** Returns the data files used by the part that holds an object. Each slide has its own part. */
+  getDataIdsOfPart(reference: Reference): number[] {
+    const object = this.getObject(reference);
+    const objects = [...this.objectsByPartName.values()].find((part) => part.includes(object));
+    return objects?.flatMap(({ dataIds }) => dataIds) ?? [];
+  }
+
+  /** Returns the data files used by masters and styles. */
+  getSharedDataIds(): number[] {
+    return [...this.objectsByPartName]
+      .filter(([name]) => !name.startsWith('Index/Slide'))
+      .flatMap(([, objects]) => objects.flatMap(({ dataIds }) => dataIds));
+  }
+
   read<Value>(reference: Reference, codec: ProtobufCodec<Value>): Value {
     return codec.decode(this.getObject(reference).messages[0].payload);
   }

@@ -20,6 +20,8 @@ export interface IwaMessage {
 export interface IwaObject {
   id: number;
   type: number;
+  /** The images and other data files that the object uses. */
+  dataIds: number[];
   /** The encoded ArchiveInfo. */
   header: Uint8Array;
   /** The first message is the object's content; others are patches for other Keynote versions. */
@@ -72,8 +74,8 @@ export function decodeIwaObjects(content: Buffer): IwaObject[] {
       return { info, payload };
     });
     if (first) {
-      const { type } = messageInfoCodec.decode(first.info);
-      objects.push({ id, type, header, messages: [first, ...others] });
+      const { type, dataIds } = messageInfoCodec.decode(first.info);
+      objects.push({ id, type, dataIds, header, messages: [first, ...others] });
     }
   }
   return objects;

@@ -20,7 +20,7 @@ export const OBJECT_TYPES = {
 const { root } = parse(`
   syntax = "proto2";
   message Reference { optional uint64 id = 1; }
-  message MessageInfo { optional uint32 type = 1; optional uint32 length = 3; }
+  message MessageInfo { optional uint32 type = 1; optional uint32 length = 3; repeated uint64 dataIds = 6 [packed = true]; }
   message ArchiveInfo { optional uint64 id = 1; repeated bytes messageInfos = 2; }
   message SlideTree { optional Reference rootNode = 1; repeated Reference nodes = 2; }
   message Show { optional SlideTree slideTree = 3; }
@@ -54,7 +54,7 @@ export type Reference = z.infer<typeof referenceSchema>;
 
 export const messageInfoCodec = createCodec(
   root.lookupType('MessageInfo'),
-  z.object({ type: z.number(), length: z.number() }),
+  z.object({ type: z.number(), length: z.number(), dataIds: z.array(z.number()) }),
 );
 
 export const archiveInfoCodec = createCodec(

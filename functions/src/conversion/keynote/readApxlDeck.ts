@@ -1,7 +1,7 @@
 import type { Element } from '@xmldom/xmldom';
 import { type Archive, readPart, setPart } from '../archive/readArchive';
 import { findElements, getParagraphText, parseXml, removeNode, serializeXml } from '../archive/xml';
-import type { DeckContent } from '../conversionTypes';
+import type { DeckContent, ReadDeck } from '../conversionTypes';
 import { assertPageCount } from '../DeckConversionError';
 import { readEmbeddedImage } from './embeddedImages';
 
@@ -18,7 +18,7 @@ function getThumbnailNames(slide: Element): string[] {
 }
 
 /** Reads the XML format of Keynote '09 and earlier, and removes its skipped slides. */
-export async function readApxlDeck(archive: Archive): Promise<DeckContent> {
+export async function readApxlDeck(archive: Archive): Promise<ReadDeck> {
   const presentation = parseXml(await readPart(archive, APXL_PART_NAME));
   const allSlides = findElements(presentation, 'slide');
   const visibleSlides = allSlides.filter((slide) => !isSkipped(slide));
@@ -44,5 +44,5 @@ export async function readApxlDeck(archive: Archive): Promise<DeckContent> {
 
   allSlides.filter(isSkipped).forEach(removeNode);
   setPart(archive, APXL_PART_NAME, serializeXml(presentation));
-  return deck;
+  return { content: deck, batches: [{ archive }] };
 }

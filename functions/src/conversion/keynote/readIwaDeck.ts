@@ -1,6 +1,7 @@
 import type { Archive } from '../archive/readArchive';
-import type { DeckContent } from '../conversionTypes';
+import type { DeckContent, ReadDeck } from '../conversionTypes';
 import { assertPageCount, DeckConversionError } from '../DeckConversionError';
+import { createKeynoteBatches } from './createKeynoteBatches';
 import { readEmbeddedImage } from './embeddedImages';
 import { fixTextBoxSizes } from './fixTextBoxSizes';
 import { IwaIndex } from './IwaIndex';
@@ -102,7 +103,7 @@ function simplifyText(index: IwaIndex): void {
 }
 
 /** Reads a document of Keynote 6 or later, and rewrites what LibreOffice would draw wrongly. */
-export async function readIwaDeck(archive: Archive): Promise<DeckContent> {
+export async function readIwaDeck(archive: Archive): Promise<ReadDeck> {
   const index = await IwaIndex.load(archive);
   const [show] = index.findByType(OBJECT_TYPES.show);
   if (!show) {
@@ -113,6 +114,12 @@ export async function readIwaDeck(archive: Archive): Promise<DeckContent> {
   assertPageCount(visibleNodes.length);
 
   const dataPartNames = getDataPartNames(index);
+  const getPartNames = (ids: number[]) => ids.flatMap((id) => dataPartNames.get(id) ?? []);
+  const images = {
+    bySlide: visibleNodes.map(({ slide }) => getPartNames(index.getDataIdsOfPart(slide))),
+    shared: getPartNames(index.getSharedDataIds()),
+  };
+
   const deck: DeckContent = {
     sourceType: 'key',
     slides: [],
@@ -122,7 +129,7 @@ export async function readIwaDeck(archive: Archive): Promise<DeckContent> {
   for (const node of visibleNodes) {
     const slide = index.read(node.slide, slideCodec);
     const types = getDrawableTypes(index, [...slide.drawables, ...slide.drawableOrder]);
-    const thumbnailNames = node.thumbnails.flatMap(({ id }) => dataPartNames.get(id) ?? []);
+    const thumbnailNames = getPartNames(node.thumbnails.map(({ id }) => id));
     deck.slides.push({
       speakerNotes: getSpeakerNotes(index, slide.note),
       reference: {
@@ -141,5 +148,5 @@ export async function readIwaDeck(archive: Archive): Promise<DeckContent> {
   simplifyText(index);
   fixTextBoxSizes(index);
   index.saveChanges(archive);
-  return deck;
+  return { content: deck, batches: await createKeynoteBatches(archive, images) };
 }

@@ -7,7 +7,7 @@ import {
   setPart,
 } from '../archive/readArchive';
 import { CONVERSION_LIMITS } from '../conversionLimits';
-import type { DeckContent } from '../conversionTypes';
+import type { ReadDeck } from '../conversionTypes';
 import { DeckConversionError } from '../DeckConversionError';
 import { APXL_PART_NAME, readApxlDeck } from './readApxlDeck';
 import { readIwaDeck } from './readIwaDeck';
@@ -51,7 +51,7 @@ async function unpackIndex(archive: Archive): Promise<void> {
 }
 
 /** Reads the visible slides and rewrites the archive into the layout that LibreOffice loads. */
-export async function readKeynote(archive: Archive): Promise<DeckContent> {
+export async function readKeynote(archive: Archive): Promise<ReadDeck> {
   if ([...archive.keys()].some((name) => ENCRYPTION_MARKER.test(name))) {
     throw new DeckConversionError('passwordProtected', 'the Keynote document is encrypted');
   }

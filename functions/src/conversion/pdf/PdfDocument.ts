@@ -40,7 +40,14 @@ function createFileAccess(library: Pdfium, fileDescriptor: number): number {
   ]);
 }
 
-/** A PDF file in a PDFium instance of its own. Both last until the conversion process ends. */
+export async function loadPdfium(fontConfigurationPath: string): Promise<Pdfium> {
+  const library = await init({});
+  library.PDFiumExt_Init();
+  registerSystemFonts(library, fontConfigurationPath);
+  return library;
+}
+
+/** A PDF file, which stays open until the conversion process ends. */
 export class PdfDocument {
   readonly pageCount: number;
 
@@ -51,11 +58,7 @@ export class PdfDocument {
     this.pageCount = library.FPDF_GetPageCount(document);
   }
 
-  static async open(path: string, fontConfigurationPath: string): Promise<PdfDocument> {
-    const library = await init({});
-    library.PDFiumExt_Init();
-    registerSystemFonts(library, fontConfigurationPath);
-
+  static open(library: Pdfium, path: string): PdfDocument {
     const fileDescriptor = openSync(path, 'r');
     const document = library.FPDF_LoadCustomDocument(createFileAccess(library, fileDescriptor), '');
     if (document === NULL_POINTER) {

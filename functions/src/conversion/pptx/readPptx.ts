@@ -1,9 +1,9 @@
 import type { Element } from '@xmldom/xmldom';
-import { buffer } from 'node:stream/consumers';
-import { type Archive, readPart } from '../archive/readArchive';
+import { type Archive, readEntry, readPart } from '../archive/readArchive';
 import { findElements, getParagraphText, parseXml } from '../archive/xml';
-import type { DeckContent } from '../conversionTypes';
+import type { DeckContent, ReadDeck } from '../conversionTypes';
 import { assertPageCount, DeckConversionError } from '../DeckConversionError';
+import { createPptxBatches } from './createPptxBatches';
 import {
   PACKAGE_ROOT,
   readRelationships,
@@ -71,7 +71,7 @@ async function readSpeakerNotes(archive: Archive, relationships: Relationship[])
 async function hasAnimatedImage(archive: Archive, relationships: Relationship[]): Promise<boolean> {
   for (const { partName } of relationships) {
     const entry = /\.gif$/i.test(partName) ? archive.get(partName) : undefined;
-    if (entry && (await buffer(entry.readChunks())).includes(GIF_LOOP_EXTENSION)) {
+    if (entry && (await readEntry(entry)).includes(GIF_LOOP_EXTENSION)) {
       return true;
     }
   }
@@ -79,18 +79,21 @@ async function hasAnimatedImage(archive: Archive, relationships: Relationship[])
 }
 
 /** Reads the visible slides and removes from the archive what LibreOffice must not load. */
-export async function readPptx(archive: Archive): Promise<DeckContent> {
+export async function readPptx(archive: Archive): Promise<ReadDeck> {
   const deck: DeckContent = {
     sourceType: 'pptx',
     slides: [],
     hasAnimations: false,
     hasVideos: false,
   };
-  for (const partName of await listSlideParts(archive)) {
+  const all = await listSlideParts(archive);
+  const visible: string[] = [];
+  for (const partName of all) {
     const slide = parseXml(await readPart(archive, partName));
     if (['0', 'false'].includes(slide.getAttribute('show') ?? '')) {
       continue;
     }
+    visible.push(partName);
     const relationships = await readRelationships(archive, partName);
     deck.slides.push({
       text: getParagraphText(slide),
@@ -102,5 +105,5 @@ export async function readPptx(archive: Archive): Promise<DeckContent> {
       hasAnyElement(slide, ANIMATION_ELEMENTS) || (await hasAnimatedImage(archive, relationships));
   }
   await removeUnrenderedTargets(archive);
-  return deck;
+  return { content: deck, batches: await createPptxBatches(archive, { all, visible }) };
 }

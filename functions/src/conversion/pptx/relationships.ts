@@ -23,8 +23,38 @@ function isExternal(relationship: Element): boolean {
   return (relationship.getAttribute('TargetMode') ?? 'Internal') !== 'Internal';
 }
 
-function resolvePartName(baseDirectory: string, relationship: Element): string {
+function resolvePartName(relationshipPartName: string, relationship: Element): string {
+  const baseDirectory = posix.dirname(posix.dirname(relationshipPartName));
   return posix.resolve('/', baseDirectory, relationship.getAttribute('Target') ?? '').slice(1);
+}
+
+function getRelationshipPartName(partName: string): string {
+  const { dir, base } = posix.parse(partName);
+  return posix.join(dir, '_rels', `${base}.rels`);
+}
+
+function listRelationshipParts(archive: Archive): string[] {
+  return [...archive.keys()].filter((name) => /\.rels$/i.test(name));
+}
+
+async function readRelationshipPart(archive: Archive, name: string): Promise<Relationship[]> {
+  return findElements(parseXml(await readPart(archive, name)), 'Relationship')
+    .filter((relationship) => !isExternal(relationship))
+    .map((relationship) => ({
+      id: relationship.getAttribute('Id') ?? '',
+      type: getType(relationship),
+      partName: resolvePartName(name, relationship),
+    }));
+}
+
+async function editRelationshipPart(
+  archive: Archive,
+  name: string,
+  editRelationship: (relationship: Element) => void,
+): Promise<void> {
+  const root = parseXml(await readPart(archive, name));
+  findElements(root, 'Relationship').forEach(editRelationship);
+  setPart(archive, name, serializeXml(root));
 }
 
 /** Returns the relationships of a part that point to other parts. */
@@ -32,34 +62,46 @@ export async function readRelationships(
   archive: Archive,
   partName: string,
 ): Promise<Relationship[]> {
-  const { dir, base } = posix.parse(partName);
-  const name = posix.join(dir, '_rels', `${base}.rels`);
-  if (!archive.has(name)) {
-    return [];
+  const name = getRelationshipPartName(partName);
+  return archive.has(name) ? readRelationshipPart(archive, name) : [];
+}
+
+/** Returns every part that a relationship points to. */
+export async function listTargetParts(archive: Archive): Promise<Set<string>> {
+  const partNames = new Set<string>();
+  for (const name of listRelationshipParts(archive)) {
+    (await readRelationshipPart(archive, name)).forEach(({ partName }) => partNames.add(partName));
   }
-  return findElements(parseXml(await readPart(archive, name)), 'Relationship')
-    .filter((relationship) => !isExternal(relationship))
-    .map((relationship) => ({
-      id: relationship.getAttribute('Id') ?? '',
-      type: getType(relationship),
-      partName: resolvePartName(dir, relationship),
-    }));
+  return partNames;
+}
+
+/** Removes all relationships of a part but those of one type. */
+export async function keepRelationships(
+  archive: Archive,
+  partName: string,
+  type: string,
+): Promise<void> {
+  const name = getRelationshipPartName(partName);
+  if (archive.has(name)) {
+    await editRelationshipPart(archive, name, (relationship) => {
+      if (getType(relationship) !== type) {
+        removeNode(relationship);
+      }
+    });
+  }
 }
 
 /** Removes links to files and URLs, and the embedded media and documents that are not drawn. */
 export async function removeUnrenderedTargets(archive: Archive): Promise<void> {
-  for (const name of [...archive.keys()].filter((key) => /\.rels$/i.test(key))) {
-    const root = parseXml(await readPart(archive, name));
-    const baseDirectory = posix.dirname(posix.dirname(name));
-    for (const relationship of findElements(root, 'Relationship')) {
+  for (const name of listRelationshipParts(archive)) {
+    await editRelationshipPart(archive, name, (relationship) => {
       if (UNRENDERED_TYPES.has(getType(relationship))) {
-        archive.delete(resolvePartName(baseDirectory, relationship));
+        archive.delete(resolvePartName(name, relationship));
         removeNode(relationship);
       } else if (isExternal(relationship)) {
         // The relationship stays so that hyperlinks keep their style.
         relationship.setAttribute('Target', 'about:blank');
       }
-    }
-    setPart(archive, name, serializeXml(root));
+    });
   }
 }
