@@ -4,6 +4,7 @@ import { sumDurationsMs } from './recordings';
 import {
   buildSlideSpans,
   findChapterIndex,
+  getChapterTitle,
   MAX_CHAPTER_COUNT,
   selectChapterSpans,
 } from './recordingTimeline';
@@ -95,6 +96,17 @@ describe('selectChapterSpans', () => {
     const chapters = selectChapterSpans(createSpans([0, 2_000], ...slides));
 
     expect(chapters.map((chapter) => chapter.index)).toEqual(slides.map(([index]) => index));
+  });
+});
+
+describe('getChapterTitle', () => {
+  it.each([
+    ['Three habits\nSmall changes', 'Three habits'],
+    ['Ship smaller,\nship sooner\nA year of releases', 'Ship smaller, ship sooner'],
+    ['🎉'.repeat(100), '🎉'.repeat(80)],
+    ['', ''],
+  ])('takes the heading of %j', (slideText, expectedTitle) => {
+    expect(getChapterTitle(slideText)).toBe(expectedTitle);
   });
 });
 

@@ -3,6 +3,7 @@ import type { SlideChange } from './recordings';
 /** A slide that was on screen for less than this was passed on the way to another one. */
 export const MIN_CHAPTER_DURATION_MS = 1_500;
 export const MAX_CHAPTER_COUNT = 300;
+const MAX_CHAPTER_TITLE_LENGTH = 80;
 
 /** Slide `index` is on screen from `startMs` (inclusive) to `endMs` (exclusive). */
 export interface SlideSpan {
@@ -51,6 +52,15 @@ export function selectChapterSpans(spans: readonly SlideSpan[]): SlideSpan[] {
     .sort((first, second) => getSpanDurationMs(second) - getSpanDurationMs(first))
     .slice(0, MAX_CHAPTER_COUNT)
     .sort((first, second) => first.startMs - second.startMs);
+}
+
+/** The slide's first line. A line that starts in lower case is taken as the rest of a heading. */
+export function getChapterTitle(slideText: string): string {
+  const [heading = ''] = slideText
+    .trim()
+    .replace(/\n(?=\p{Ll})/gu, ' ')
+    .split('\n');
+  return [...heading].slice(0, MAX_CHAPTER_TITLE_LENGTH).join('');
 }
 
 /** The position in `chapters` of the one that plays at `positionMs`, or -1 before the first. */

@@ -46,7 +46,7 @@ export const audioSegmentListSchema = z
 export const chapterSchema = z.object({
   slideIndex: z.int(),
   atMs: z.int(),
-  /** The first line of the slide's text; empty if it has none. */
+  /** The slide's heading; empty if it has no text. */
   title: z.string(),
   /** The recording's own copy of the slide, which outlives the deck. 480 px only. */
   imagePath: z.string(),

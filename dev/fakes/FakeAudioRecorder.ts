@@ -32,7 +32,9 @@ export class FakeAudioRecorder implements AudioRecorder {
     return {
       getPositionMs: () => capture.positionMs,
       stop: async () => {
-        if (this.capture === capture) this.capture = null;
+        // No code of a killed process runs on, so nothing may follow this call either.
+        if (this.capture !== capture) await new Promise(() => undefined);
+        this.capture = null;
       },
     };
   }

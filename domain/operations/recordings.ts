@@ -11,6 +11,8 @@ export const submitRecordingOperation = defineOperation({
   access: 'presenter',
   input: recordingIdInputSchema.extend({
     sessionId: idSchema,
+    /** By the phone's clock. The server keeps it within the session's own times. */
+    recordedAtMs: z.int(),
     segments: audioSegmentListSchema,
   }),
   output: emptySchema,

@@ -51,7 +51,8 @@ export class NitroAudioRecorder implements AudioRecorder {
       throw error;
     }
 
-    let lastProgress = { positionMs: 0, receivedAtMs: performance.now() };
+    const startedAtMs = performance.now();
+    let lastProgress = { positionMs: 0, receivedAtMs: startedAtMs };
     let ticksWithoutProgress = 0;
 
     sound.addRecordBackListener(({ currentPosition, currentMetering = -Infinity }) => {
@@ -60,12 +61,12 @@ export class NitroAudioRecorder implements AudioRecorder {
         options.onInterruption();
         return;
       }
-      if (currentPosition > lastProgress.positionMs) ticksWithoutProgress = 0;
-      lastProgress = { positionMs: currentPosition, receivedAtMs: performance.now() };
-      options.onProgress({
-        positionMs: currentPosition,
-        level: convertDecibelsToLevel(currentMetering),
-      });
+      const receivedAtMs = performance.now();
+      // On Android currentPosition follows the wall clock, which jumps when it is corrected.
+      const positionMs = Platform.OS === 'android' ? receivedAtMs - startedAtMs : currentPosition;
+      if (positionMs > lastProgress.positionMs) ticksWithoutProgress = 0;
+      lastProgress = { positionMs, receivedAtMs };
+      options.onProgress({ positionMs, level: convertDecibelsToLevel(currentMetering) });
     });
 
     // nitro-sound reports no interruption: on iOS its progress events stop when a call begins.

@@ -65,7 +65,12 @@ export async function uploadRecording(
   const recordingId = createId();
   const content = audio ?? (await createAudio(durationMs));
   const segments = [{ byteCount: content.length, durationMs, slideTimeline }];
-  await presenter.call(submitRecordingOperation, { recordingId, sessionId, segments });
+  await presenter.call(submitRecordingOperation, {
+    recordingId,
+    sessionId,
+    recordedAtMs: Date.now(),
+    segments,
+  });
   await putMediaFile(getAudioSegmentPath(presenter.uid, recordingId, 0), content);
   return recordingId;
 }

@@ -12,7 +12,11 @@ import {
   THUMBNAIL_WIDTH,
 } from '@cuelight/domain/mediaPaths';
 import { getPosterFilePath, type Chapter, type Recording } from '@cuelight/domain/recordings';
-import { selectChapterSpans, type SlideSpan } from '@cuelight/domain/recordingTimeline';
+import {
+  getChapterTitle,
+  selectChapterSpans,
+  type SlideSpan,
+} from '@cuelight/domain/recordingTimeline';
 import { nanoid } from 'nanoid';
 import { queryDocuments } from '../core/documents';
 import { getAdminFirestore } from '../core/firebaseAdmin';
@@ -21,8 +25,6 @@ import type { RecordingFields } from './recordingDocuments';
 import type { RenderContext } from './video/ffmpeg';
 import { createPosterImages, drawTitleCard, FRAME_WIDTH } from './video/frames';
 import { renderVideo } from './video/renderVideo';
-
-const MAX_CHAPTER_TITLE_LENGTH = 80;
 
 /** Empty for a session without a deck, and once the pin on a deleted deck has lapsed. */
 async function loadSlides({ deckId, revisionId }: Recording): Promise<Map<number, Slide>> {
@@ -58,18 +60,18 @@ async function storePoster(image: Buffer, directory: string): Promise<string> {
   return imagePath;
 }
 
-function getChapterTitle(slide: Slide): string {
-  const [firstLine = ''] = slide.text.trim().split('\n');
-  return [...firstLine].slice(0, MAX_CHAPTER_TITLE_LENGTH).join('');
-}
-
 async function storeChapters(spans: SlideSpan[], slides: Map<number, Slide>, directory: string) {
   const chapters: Chapter[] = [];
   for (const { index, startMs } of spans) {
     const slide = slides.get(index);
     if (!slide) continue;
     const imagePath = await copyImage(slide.imagePath, directory);
-    chapters.push({ slideIndex: index, atMs: startMs, title: getChapterTitle(slide), imagePath });
+    chapters.push({
+      slideIndex: index,
+      atMs: startMs,
+      title: getChapterTitle(slide.text),
+      imagePath,
+    });
   }
   return chapters;
 }

@@ -21,7 +21,12 @@ import {
   listSessionRecordings,
   startRecordableSession,
 } from '../../../test/support/recordings';
-import { endSession, startSession, type StartedSession } from '../../../test/support/sessions';
+import {
+  endSession,
+  getSession,
+  startSession,
+  type StartedSession,
+} from '../../../test/support/sessions';
 
 const FIRST_SLIDE = { index: 0, atMs: 0 };
 const SEGMENT: AudioSegment = { byteCount: 100, durationMs: 4_000, slideTimeline: [FIRST_SLIDE] };
@@ -29,9 +34,14 @@ const SEGMENT: AudioSegment = { byteCount: 100, durationMs: 4_000, slideTimeline
 async function submitRecording(
   presenter: Presenter,
   { sessionId }: StartedSession,
-  { recordingId = createId(), segments = [SEGMENT] } = {},
+  { recordingId = createId(), recordedAtMs = Date.now(), segments = [SEGMENT] } = {},
 ) {
-  await presenter.call(submitRecordingOperation, { recordingId, sessionId, segments });
+  await presenter.call(submitRecordingOperation, {
+    recordingId,
+    sessionId,
+    recordedAtMs,
+    segments,
+  });
   return recordingId;
 }
 
@@ -58,6 +68,15 @@ describe('submitRecording', () => {
     await Promise.all([1, 2].map(() => submitRecording(presenter, session, options)));
 
     expect(await listSessionRecordings(session)).toHaveLength(1);
+  });
+
+  it("dates a recording by its session when the phone's clock is wrong", async () => {
+    const { presenter, session } = await startRecordableSession();
+
+    const recordingId = await submitRecording(presenter, session, { recordedAtMs: 0 });
+
+    const { startedAt } = await getSession(session);
+    expect((await getRecording(recordingId)).recordedAt).toBe(startedAt);
   });
 
   it('refuses a session on the Free plan', async () => {

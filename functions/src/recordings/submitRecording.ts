@@ -24,9 +24,13 @@ async function assertRecordingAllowed(
   }
 }
 
+function clampToSession(timeMs: number, { startedAt, endedAt }: Session): number {
+  return Math.max(startedAt, Math.min(timeMs, endedAt ?? Date.now()));
+}
+
 export const submitRecording = implementOperation(
   submitRecordingOperation,
-  async ({ recordingId, sessionId, segments }, { uid }) => {
+  async ({ recordingId, sessionId, recordedAtMs, segments }, { uid }) => {
     const firestore = getAdminFirestore();
     const sessionPath = getSessionPath(sessionId);
     await firestore.runTransaction(async (transaction) => {
@@ -58,7 +62,7 @@ export const submitRecording = implementOperation(
       };
       transaction.create(getRecordingCollection().doc(recordingId), {
         ...fields,
-        recordedAt: Timestamp.fromMillis(session.startedAt),
+        recordedAt: Timestamp.fromMillis(clampToSession(recordedAtMs, session)),
         updatedAt: FieldValue.serverTimestamp(),
       });
       // From here on the recording pins the revision itself.

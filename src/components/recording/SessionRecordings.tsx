@@ -12,7 +12,7 @@ export function SessionRecordings({ sessionId }: { sessionId: string }) {
   if (recordings.length === 0) return null;
   return (
     <Card style={styles.card}>
-      {recordings.map((recording, index) => (
+      {[...recordings].reverse().map((recording, index) => (
         <RecordingRow
           key={recording.id}
           recording={recording}

@@ -14,7 +14,7 @@ export const STAGE_APPEARANCES: Record<RecordingStage, { icon: IconName; tone: T
   recording: { icon: 'microphone', tone: 'danger' },
   paused: { icon: 'pause', tone: 'warning' },
   uploading: { icon: 'cloud-upload-outline', tone: 'accent' },
-  uploadingElsewhere: { icon: 'cellphone-arrow-down', tone: 'neutral' },
+  uploadingElsewhere: { icon: 'cellphone', tone: 'accent' },
   waitingForNetwork: { icon: 'wifi-off', tone: 'warning' },
   uploadFailed: { icon: 'cloud-alert-outline', tone: 'danger' },
   rendering: { icon: 'movie-open-outline', tone: 'accent' },

@@ -29,6 +29,10 @@ interface StageProps {
   stage: RecordingStage;
 }
 
+function isFailedStage(stage: RecordingStage): boolean {
+  return stage === 'failed' || stage === 'uploadFailed';
+}
+
 function UploadProgress({ recordingId }: { recordingId: string }) {
   const { t } = useTranslation('recording');
   const palette = usePalette();
@@ -81,13 +85,14 @@ function StageActions({ recording, stage }: StageProps) {
   const retry = useRetryRecordingMutation(recording);
   const { sessionId } = recording;
 
-  if (stage === 'failed' || stage === 'uploadFailed') {
+  if (isFailedStage(stage)) {
     return (
       <Button
         icon="refresh"
         label={t('retry')}
         isLoading={retry.isPending}
         onPress={() => retry.mutate()}
+        style={styles.actions}
       />
     );
   }
@@ -113,31 +118,31 @@ export function PendingRecording({ recording }: { recording: RecordingOverview }
   const stage = useRecordingStage(recording);
   const isAudioUnreadable = stage === 'failed' && recording.server?.error === 'audioUnreadable';
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <Card variant="filled" aria-live="polite" style={styles.stage}>
-        <StageSymbol recording={recording} stage={stage} />
-        <View style={styles.stageText}>
-          <AppText variant="heading" align="center">
-            {t(`status.${stage}`)}
-          </AppText>
-          <AppText color="mutedText" align="center">
-            {isAudioUnreadable ? t('audioUnreadable') : t(`explanations.${stage}`)}
-          </AppText>
-        </View>
-      </Card>
-      <RecordingHeading recording={recording} />
-      <ProcessingSteps status={recording.status} />
-      <View style={styles.spacer} />
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Card variant="filled" aria-live="polite" style={styles.stage}>
+          <StageSymbol recording={recording} stage={stage} />
+          <View style={styles.stageText}>
+            <AppText variant="heading" align="center">
+              {t(`status.${stage}`)}
+            </AppText>
+            <AppText color="mutedText" align="center">
+              {isAudioUnreadable ? t('audioUnreadable') : t(`explanations.${stage}`)}
+            </AppText>
+          </View>
+        </Card>
+        <RecordingHeading recording={recording} />
+        <ProcessingSteps status={recording.status} hasFailed={isFailedStage(stage)} />
+      </ScrollView>
       <StageActions recording={recording} stage={stage} />
-    </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.xs },
+  content: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
   stage: { alignItems: 'center', justifyContent: 'center', gap: space.md, minHeight: 200 },
   stageText: { gap: space.xs, maxWidth: 360 },
   symbol: { width: SYMBOL_SIZE, height: SYMBOL_SIZE, borderRadius: radius.pill },
-  spacer: { flex: 1 },
-  actions: { gap: space.sm },
+  actions: { gap: space.sm, marginHorizontal: space.lg, marginVertical: space.md },
 });

@@ -19,20 +19,28 @@ const COMPLETED_STEP_COUNTS: Record<RecordingStatus, number> = {
 const STEP_ICONS = {
   done: { name: 'check-circle', color: 'success' },
   current: { name: 'circle-slice-4', color: 'accent' },
+  failed: { name: 'alert-circle', color: 'danger' },
   upcoming: { name: 'circle-outline', color: 'mutedBar' },
 } as const;
 
-function getStepState(stepIndex: number, completedCount: number): keyof typeof STEP_ICONS {
-  if (stepIndex < completedCount) return 'done';
-  return stepIndex === completedCount ? 'current' : 'upcoming';
+interface ProcessingStepsProps {
+  status: RecordingStatus;
+  hasFailed: boolean;
 }
 
-export function ProcessingSteps({ status }: { status: RecordingStatus }) {
+function getStepState(stepIndex: number, { status, hasFailed }: ProcessingStepsProps) {
+  const completedCount = COMPLETED_STEP_COUNTS[status];
+  if (stepIndex < completedCount) return 'done';
+  if (stepIndex > completedCount) return 'upcoming';
+  return hasFailed ? 'failed' : 'current';
+}
+
+export function ProcessingSteps(props: ProcessingStepsProps) {
   const { t } = useTranslation('recording');
   return (
     <View style={styles.steps}>
       {STEPS.map((step, index) => {
-        const state = getStepState(index, COMPLETED_STEP_COUNTS[status]);
+        const state = getStepState(index, props);
         const name = t(`steps.${step}`);
         return (
           <View

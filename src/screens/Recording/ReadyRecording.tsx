@@ -1,5 +1,5 @@
-import { THUMBNAIL_WIDTH } from '@cuelight/domain/mediaPaths';
-import type { Chapter, Recording } from '@cuelight/domain/recordings';
+import { getMediaFileUrl } from '@cuelight/domain/mediaPaths';
+import { getPosterFilePath, type Chapter, type Recording } from '@cuelight/domain/recordings';
 import { findChapterIndex } from '@cuelight/domain/recordingTimeline';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ interface ReadyRecordingProps {
 
 export function ReadyRecording({ recording, videoPath }: ReadyRecordingProps) {
   const { t } = useTranslation('recording');
-  const { mediaStore } = useDependencies();
+  const { mediaUrl } = useDependencies();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<Chapter>>(null);
   const playback = usePlayback(recording.durationMs);
@@ -46,7 +46,9 @@ export function ReadyRecording({ recording, videoPath }: ReadyRecordingProps) {
         <View>
           <VideoSurface
             videoPath={videoPath}
-            posterUrl={posterImagePath && mediaStore.getImageUrl(posterImagePath, THUMBNAIL_WIDTH)}
+            posterUrl={
+              posterImagePath && getMediaFileUrl(mediaUrl, getPosterFilePath(posterImagePath))
+            }
             playback={playback}
           />
           <PlaybackControls playback={playback} />

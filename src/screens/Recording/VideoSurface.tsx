@@ -28,8 +28,9 @@ export function VideoSurface({ videoPath, posterUrl, playback }: VideoSurfacePro
   const urlQuery = useVideoUrlQuery(videoPath);
   const source = useMemo(() => ({ uri: urlQuery.data }), [urlQuery.data]);
   const [hasPlayerFailed, setHasPlayerFailed] = useState(false);
-  const [isFullscreen, setIsFullscreen] = useState(false);
   const hasFailed = hasPlayerFailed || urlQuery.isError;
+
+  const isPosterShown = !playback.isLoaded || (!playback.isPlaying && playback.positionMs === 0);
 
   async function reloadVideo() {
     await urlQuery.refetch();
@@ -46,15 +47,12 @@ export function VideoSurface({ videoPath, posterUrl, playback }: VideoSurfacePro
           ignoreSilentSwitch="ignore"
           // The player would otherwise take the iOS audio session from the recorder.
           disableAudioSessionManagement={isCapturing}
-          controls={isFullscreen}
-          onFullscreenPlayerWillPresent={() => setIsFullscreen(true)}
-          onFullscreenPlayerDidDismiss={() => setIsFullscreen(false)}
           onError={() => setHasPlayerFailed(true)}
           style={styles.video}
           testID="recording-video"
         />
       )}
-      {!playback.isLoaded && <SlideImage uri={posterUrl} style={styles.poster} />}
+      {isPosterShown && <SlideImage uri={posterUrl} style={styles.poster} />}
       {!playback.isLoaded && playback.isPlaying && !hasFailed && (
         <View style={styles.overlay}>
           <ActivityIndicator aria-label={t('common:loading')} color={fixedColors.white} />
@@ -75,6 +73,7 @@ export function VideoSurface({ videoPath, posterUrl, playback }: VideoSurfacePro
           </View>
         </ColorSchemeProvider>
       )}
+      <View style={styles.outline} />
     </View>
   );
 }
@@ -85,12 +84,17 @@ const createStyles = (palette: Palette) =>
       aspectRatio: 16 / 9,
       overflow: 'hidden',
       borderRadius: radius.md,
-      borderWidth: StyleSheet.hairlineWidth,
-      borderColor: palette.line,
-      backgroundColor: fixedColors.black,
+      backgroundColor: palette.surface,
     },
     video: { width: '100%', height: '100%' },
     poster: { position: 'absolute', width: '100%', borderWidth: 0, borderRadius: 0 },
+    outline: {
+      ...StyleSheet.absoluteFill,
+      borderRadius: radius.md,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: palette.line,
+      pointerEvents: 'none',
+    },
     overlay: {
       ...StyleSheet.absoluteFill,
       alignItems: 'center',

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import type { OnProgressData, VideoRef } from 'react-native-video';
+import type { OnPlaybackStateChangedData, OnProgressData, VideoRef } from 'react-native-video';
 
 const PLAYBACK_RATES = [1, 1.25, 1.5, 2, 0.75];
 
@@ -9,6 +9,7 @@ export type Playback = ReturnType<typeof usePlayback>;
 /** The state of one video player, and the props that connect a `Video` to it. */
 export function usePlayback(durationMs: number) {
   const videoRef = useRef<VideoRef>(null);
+  const isNativePlayerPlaying = useRef(false);
   const [isPlaying, setIsPlaying] = useState(false);
   const [positionMs, setPositionMs] = useState(0);
   const [isLoaded, setIsLoaded] = useState(false);
@@ -58,6 +59,11 @@ export function usePlayback(durationMs: number) {
       setPositionMs(durationMs);
     },
     onAudioBecomingNoisy: () => setIsPlaying(false),
+    onPlaybackStateChanged: (state: OnPlaybackStateChangedData) => {
+      isNativePlayerPlaying.current = state.isPlaying;
+    },
+    // In full screen the system's own controls play and pause.
+    onFullscreenPlayerDidDismiss: () => setIsPlaying(isNativePlayerPlaying.current),
   };
 
   return {

@@ -16,7 +16,7 @@ import {
   RecordingController,
 } from './RecordingController';
 
-const SESSION = { id: 'session', ownerId: 'owner', deckId: 'deck', title: 'Talk', startedAt: 0 };
+const SESSION = { id: 'session', ownerId: 'owner', deckId: 'deck', title: 'Talk' };
 
 function createStore(): LocalRecordingStore {
   let recordings: LocalRecording[] = [];

@@ -19,7 +19,7 @@ export const CHECKPOINT_INTERVAL_MS = 5_000;
 /** Recorders fail silently on a full disk, and the timeline must still be saved. */
 export const MIN_FREE_BYTES = 20 * 1024 * 1024;
 
-export type RecordedSession = Pick<Session, 'id' | 'ownerId' | 'deckId' | 'title' | 'startedAt'>;
+export type RecordedSession = Pick<Session, 'id' | 'ownerId' | 'deckId' | 'title'>;
 
 export interface RecorderNotice {
   sessionId: string;
@@ -131,8 +131,8 @@ export class RecordingController {
     if (openRecording && !isFull(openRecording)) return openRecording;
     if (openRecording) store.updateRecording(openRecording.id, { phase: 'finished' });
 
-    const { id: sessionId, ownerId, deckId, title, startedAt: recordedAt } = session;
-    const identity = { id: createId(), ownerId, sessionId, deckId, title, recordedAt };
+    const { id: sessionId, ownerId, deckId, title } = session;
+    const identity = { id: createId(), ownerId, sessionId, deckId, title, recordedAt: Date.now() };
     const recording: LocalRecording = { ...identity, phase: 'paused', segments: [] };
     store.addRecording(recording);
     return recording;

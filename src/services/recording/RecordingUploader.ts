@@ -95,6 +95,7 @@ export class RecordingUploader {
       await callOperation(functions, submitRecordingOperation, {
         recordingId,
         sessionId,
+        recordedAtMs: recording.recordedAt,
         segments: segments.map(({ path, fileName, ...segment }) => segment),
       });
       store.updateRecording(recordingId, { phase: 'submitted' });

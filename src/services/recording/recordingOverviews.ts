@@ -21,7 +21,7 @@ function getStatus(local?: LocalRecording, server?: Recording): RecordingStatus 
   return server?.status === 'failed' ? 'failed' : 'rendering';
 }
 
-/** Newest session first. */
+/** Newest first. */
 export function mergeRecordings(
   localRecordings: LocalRecording[],
   serverRecordings: Recording[],

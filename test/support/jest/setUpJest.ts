@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import { closeClients } from '../clients';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -10,7 +12,18 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// react-native-video ships no mock, and reads this native module when it is imported.
+NativeModules.VideoManager = { seekCmd: jest.fn(), setFullScreenCmd: jest.fn() };
+
 configure({ asyncUtilTimeout: 30_000 });
+
+// A query's garbage collection timer runs for minutes, and would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 beforeAll(() => {
   // The emulators push snapshots at any time, so React must not expect every update inside act().

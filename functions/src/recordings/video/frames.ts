@@ -6,7 +6,7 @@ export const FRAME_HEIGHT = 1080;
 
 const TITLE_BACKGROUND = '#0C2740';
 const TITLE_ACCENT = '#4DAEFF';
-const SIGNATURE_MARKUP = `<span foreground="${TITLE_ACCENT}" font="40" rise="-40000">Cuelight</span>`;
+const SIGNATURE_MARKUP = `<span foreground="${TITLE_ACCENT}" font="40">Cuelight</span>`;
 const TITLE_MARGIN = 200;
 const LONG_TITLE_LENGTH = 50;
 const ACCENT_BAR = { width: 160, height: 14, gap: 56 };

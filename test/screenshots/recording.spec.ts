@@ -1,0 +1,160 @@
+import { getRecordingUrl } from '@cuelight/domain/links';
+import { MAX_TITLE_LENGTH } from '@cuelight/domain/limits';
+import type { Page } from '@playwright/test';
+import { captureScene } from '../support/browser/captureScene';
+import { expect, test } from '../support/browser/fixtures';
+import { cutNetwork, restoreNetwork } from '../support/browser/network';
+import { createPoll, createPollSet } from '../support/polls';
+import { createPresenter } from '../support/presenters';
+import {
+  getRecordingClock,
+  MICROPHONE,
+  startRecordingOnRemote,
+  waitForRecordedSeconds,
+} from '../support/recordingPages';
+import {
+  createRenderedRecording,
+  setRecordingFields,
+  shareRecording,
+  startRecordableSession,
+  uploadRecording,
+} from '../support/recordings';
+import { endSessionOnRemote, waitForRemote } from '../support/remotePage';
+import { startSession } from '../support/sessions';
+import { getRemoteRoute, startTalk } from '../support/talks';
+import { testStack } from '../support/testStack';
+
+const LONG_TITLE = 'What we learned from shipping smaller releases, much more often, '
+  .repeat(2)
+  .slice(0, MAX_TITLE_LENGTH);
+
+const getRecordingRoute = (recordingId: string) => ({ name: 'Recording', params: { recordingId } });
+const getListRoute = (deckId: string) => ({ name: 'RecordingList', params: { deckId } });
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function captureWithText(page: Page, text: string | RegExp, sceneName: string) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScene(page, sceneName);
+}
+
+test('refusals', async ({ openApp }) => {
+  const freeTalk = await startTalk();
+  const freeRemote = await openApp(freeTalk.presenter, { route: getRemoteRoute(freeTalk) });
+  await pressButton(freeRemote, 'Start recording');
+  await captureWithText(freeRemote, 'Record with Pro', 'pro-required');
+
+  const list = await openApp(freeTalk.presenter, { route: getListRoute(freeTalk.deck.deckId) });
+  await captureWithText(list, 'No recordings yet', 'list-empty');
+
+  const talk = await startTalk({ plan: 'pro' });
+  const remote = await openApp(talk.presenter, { route: getRemoteRoute(talk) });
+  await pressButton(remote, 'Start recording');
+  await captureWithText(remote, 'Microphone access is off', 'microphone-denied');
+});
+
+test('recorder and upload', async ({ openApp }) => {
+  const talk = await startTalk({ plan: 'pro' });
+  const page = await openApp(talk.presenter, { route: getRemoteRoute(talk), ...MICROPHONE });
+  await startRecordingOnRemote(await waitForRemote(page));
+  await waitForRecordedSeconds(page, 2);
+  await captureScene(page, 'capturing');
+  await getRecordingClock(page).click();
+  await captureWithText(page, 'Pause recording', 'sheet-capturing');
+
+  await page.reload();
+  await pressButton(page, /Resume/);
+  await captureWithText(page, /^The app closed while recording/, 'recovered');
+  await pressButton(page, 'Not now');
+  await pressButton(page, /^Recording paused/);
+  await captureWithText(page, 'Stop and save', 'sheet-paused');
+  await pressButton(page, 'Close');
+
+  let uploadStatus: number | null = null;
+  await page.route(/~audio~/, (route) =>
+    uploadStatus === null ? undefined : route.fulfill({ status: uploadStatus }),
+  );
+  await endSessionOnRemote(page);
+  await pressButton(page, /Uploading/);
+  await captureWithText(page, /^Keep the app open/, 'uploading');
+  await cutNetwork(page);
+  await captureWithText(page, /^Your audio is safe on this phone/, 'waiting-for-network');
+  uploadStatus = 507;
+  await restoreNetwork(page);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible({ timeout: 90_000 });
+  await captureScene(page, 'upload-failed');
+});
+
+test('render states', async ({ openApp }) => {
+  const { presenter, session } = await startRecordableSession({ title: LONG_TITLE });
+  const recordingId = await uploadRecording(presenter, session);
+  const page = await openApp(presenter, { route: getRecordingRoute(recordingId) });
+  await captureWithText(page, 'On another phone', 'on-another-phone-long-title');
+
+  await setRecordingFields(recordingId, { status: 'rendering', isRenderClaimed: true });
+  await captureWithText(page, 'Making the video', 'rendering');
+  await setRecordingFields(recordingId, { status: 'failed', error: 'renderFailed' });
+  await captureWithText(page, 'Couldn’t make the video', 'render-failed');
+
+  const missingPage = await openApp(presenter, { route: getRecordingRoute('deleted') });
+  await captureWithText(missingPage, 'This recording is gone', 'missing');
+});
+
+test('a ready recording', async ({ openApp, openWebPage }) => {
+  const { presenter, deck, session } = await startRecordableSession({ pageCount: 10 });
+  const slideTimeline = deck.slides.map(({ index }) => ({ index, atMs: index * 17_000 }));
+  const { id } = await createRenderedRecording(presenter, session, {
+    durationMs: 172_000,
+    slideTimeline,
+  });
+  await uploadRecording(presenter, session);
+
+  const page = await openApp(presenter, { route: getListRoute(deck.deckId) });
+  await captureWithText(page, /^Ready/, 'list');
+  await pressButton(page, /Ready/);
+  await captureWithText(page, 'Only you can watch', 'ready-private');
+  const url = getRecordingUrl(testStack.webUrl, await shareRecording(presenter, id));
+  await pressButton(page, /Slide 2$/);
+  await pressButton(page, 'Pause');
+  await captureWithText(page, 'Stop sharing', 'ready-shared');
+  await pressButton(page, 'Delete recording');
+  await captureWithText(page, 'Delete this recording?', 'delete');
+
+  const offlinePage = await openApp(presenter, { route: getListRoute(deck.deckId) });
+  await expect(offlinePage.getByRole('button', { name: /Ready/ })).toBeVisible();
+  await cutNetwork(offlinePage);
+  await captureWithText(offlinePage, 'Offline', 'list-offline');
+  await pressButton(offlinePage, /Ready/);
+  await captureWithText(offlinePage, /Go online to watch|No connection/, 'ready-offline');
+
+  const viewer = await openWebPage(url);
+  await expect(viewer.getByRole('heading', { name: 'Chapters' })).toBeVisible();
+  await captureScene(viewer, 'web', 'web');
+  await pressButton(viewer, /Slide 3$/);
+  await pressButton(viewer, 'Share');
+  await captureScene(viewer, 'web-share', 'web');
+
+  await viewer.route(/video\.mp4/, (route) => route.abort());
+  await viewer.reload();
+  await expect(viewer.getByRole('alert')).toBeVisible();
+  await captureScene(viewer, 'web-failed', 'web');
+});
+
+test('web page without a deck, and without a recording', async ({ openWebPage }) => {
+  const presenter = await createPresenter({ plan: 'pro' });
+  const pollSetId = await createPollSet(presenter, LONG_TITLE);
+  await createPoll(presenter, pollSetId);
+  const { id } = await createRenderedRecording(presenter, await startSession(presenter, pollSetId));
+
+  const page = await openWebPage(
+    getRecordingUrl(testStack.webUrl, await shareRecording(presenter, id)),
+  );
+  await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+  await captureScene(page, 'web-title-card-long-title', 'web');
+
+  await page.goto(getRecordingUrl(testStack.webUrl, 'unknown'));
+  await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+  await captureScene(page, 'web-unavailable', 'web');
+});
