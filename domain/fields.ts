@@ -56,6 +56,9 @@ export const titleSchema = createRequiredTextSchema(MAX_TITLE_LENGTH);
 
 export const displayNameSchema = createOptionalTextSchema(MAX_DISPLAY_NAME_LENGTH);
 
+/** A presenter's name, which is '' when they have none. */
+export const profileNameSchema = createTrimmedTextSchema(MAX_DISPLAY_NAME_LENGTH);
+
 export const emailSchema = createRequiredTextSchema(MAX_EMAIL_LENGTH)
   .toLowerCase()
   .regex(/^[^\s@,;<>"]+@[^\s@,;<>".]+(\.[^\s@,;<>".]+)+$/, 'invalidEmail');

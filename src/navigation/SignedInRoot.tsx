@@ -1,3 +1,4 @@
+import { PurchaseWorker } from '../components/account/PurchaseWorker';
 import { DeckUploadProvider } from '../contexts/DeckUploadProvider';
 import { RecordingWorker } from '../components/recording/RecordingWorker';
 import { RecordingProvider } from '../contexts/RecordingProvider';
@@ -8,6 +9,7 @@ export function SignedInRoot() {
   return (
     <RecordingProvider>
       <RecordingWorker />
+      <PurchaseWorker />
       <DeckUploadProvider>
         <AppStackNavigator />
       </DeckUploadProvider>

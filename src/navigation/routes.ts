@@ -42,6 +42,7 @@ export type AppStackParamList = {
   RecordingList: { deckId: string };
 
   Paywall: { reason: PaywallReason } | undefined;
+  ChangePassword: undefined;
   DeleteAccount: undefined;
 };
 

@@ -1,3 +1,4 @@
+import { getErrorCode, type ErrorCode } from '@cuelight/domain/errors';
 import {
   getPurchaseAccountTokenOperation,
   verifyPurchaseOperation,
@@ -7,6 +8,11 @@ import type { Functions } from 'firebase/functions';
 
 import type { Billing, StorePurchase } from './Billing';
 import { callOperation } from './callOperation';
+
+/** `unverified`: the store took the payment, and verification has to be repeated. */
+export type PurchaseOutcome = PurchaseStatus | 'cancelled' | 'unverified';
+
+const TRANSIENT_ERROR_CODES: ErrorCode[] = ['unavailable', 'storeUnavailable', 'rateLimited'];
 
 export interface PurchaseServer {
   getAccountToken(): Promise<string>;
@@ -32,9 +38,19 @@ export class PurchaseService {
     private readonly server: PurchaseServer,
   ) {}
 
-  async purchaseProduct(productId: string): Promise<PurchaseStatus | 'cancelled'> {
+  async purchaseProduct(productId: string): Promise<PurchaseOutcome> {
     const result = await this.billing.purchase(productId, await this.server.getAccountToken());
-    return result.status === 'purchased' ? this.verifyPurchase(result.purchase) : result.status;
+    if (result.status !== 'purchased') {
+      return result.status;
+    }
+    try {
+      return await this.verifyPurchase(result.purchase);
+    } catch (error) {
+      if (TRANSIENT_ERROR_CODES.includes(getErrorCode(error))) {
+        return 'unverified';
+      }
+      throw error;
+    }
   }
 
   /** Resolves to whether the store account has an active subscription for this user. */
