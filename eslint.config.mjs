@@ -64,8 +64,10 @@ export default defineConfig(
       '@typescript-eslint/no-dynamic-delete': 'off',
     },
   },
+  // The rule reports React's own idiom, `const Row = memo(function Row() {…})`.
+  { files: ['**/*.tsx'], rules: { '@typescript-eslint/no-shadow': 'off' } },
   {
-    // These rules assume React or Jest: the pages use Preact, and Playwright fixtures call `use`.
+    // These rules assume React Native and Jest, but this code uses Preact and Playwright.
     files: ['web/**', 'test/e2e/**', 'test/screenshots/**', 'test/support/browser/**'],
     rules: { 'react-native/no-inline-styles': 'off', 'jest/valid-expect': 'off' },
   },
