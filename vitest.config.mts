@@ -7,6 +7,7 @@ export default defineConfig({
   test: {
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    silent: 'passed-only',
     expect: { poll: { timeout: 30_000 } },
     // Lets child processes, such as the one that converts a deck, run from TypeScript source.
     env: { NODE_OPTIONS: '--import tsx' },
