@@ -1,4 +1,9 @@
-import type { ConversionError, PendingRevision, Slide } from '@cuelight/domain/decks';
+import {
+  slideSchema,
+  type ConversionError,
+  type PendingRevision,
+  type Slide,
+} from '@cuelight/domain/decks';
 import {
   getDeckPath,
   getPollSetPath,
@@ -13,7 +18,7 @@ import { createId } from './clients';
 import type { ReadyDeck } from './decks';
 import type { Account } from './presenters';
 
-// Writes states that only the server can, for tests of the screens that show them.
+// Reads what the screens stored, and writes states that otherwise only the server can.
 
 export function getPollSet(pollSetId: string) {
   return getDocument(pollSetSchema, getPollSetPath(pollSetId));
@@ -22,6 +27,10 @@ export function getPollSet(pollSetId: string) {
 export async function getPolls(pollSetId: string): Promise<Poll[]> {
   const query = getAdminFirestore().collection(getPollsPath(pollSetId));
   return (await queryDocuments(pollSchema, query)).sort(comparePolls);
+}
+
+export function getSlide({ deckId, revisionId }: ReadyDeck, slideIndex: number) {
+  return getDocument(slideSchema, `${getSlidesPath(deckId, revisionId)}/${slideIndex}`);
 }
 
 export async function countDecks({ uid }: Account): Promise<number> {

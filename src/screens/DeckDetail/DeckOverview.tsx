@@ -139,6 +139,11 @@ function ImportStatus({ deck, onChooseFile, onCancelImport, onDelete }: ImportSt
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  sections: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.lg,
+  },
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

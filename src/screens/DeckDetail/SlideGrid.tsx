@@ -1,4 +1,4 @@
-import type { Deck } from '@cuelight/domain/decks';
+import type { Deck, Slide } from '@cuelight/domain/decks';
 import { THUMBNAIL_WIDTH } from '@cuelight/domain/mediaPaths';
 import type { Poll } from '@cuelight/domain/polls';
 import { useCallback, useMemo, type ReactElement } from 'react';
@@ -6,6 +6,8 @@ import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { StatusPlaceholder } from '../../components/StatusPlaceholder';
 import { useDependencies } from '../../contexts/DependenciesProvider';
+import { useSavedRevision } from '../../hooks/useCachedSlides';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSlides } from '../../hooks/useSlides';
 import { useAppNavigation } from '../../navigation/routes';
 import { space } from '../../styles/designTokens';
@@ -32,8 +34,16 @@ export function SlideGrid({ deck, polls, header }: SlideGridProps) {
   const navigation = useAppNavigation();
   const columnCount = useWindowDimensions().width >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
   const { id: revisionId, pageCount } = getShownRevision(deck);
-  const { data: slides, error, retry } = useSlides(deck.id, revisionId);
-  const hasFailed = !slides && !!error;
+  const isOnline = useIsOnline();
+  const { data: serverSlides, error, retry } = useSlides(deck.id, revisionId);
+  const savedRevision = useSavedRevision(deck.revisionId);
+  const slides = serverSlides ?? savedRevision.data?.slides;
+  const hasFailed = !slides && !!error && !savedRevision.isPending;
+
+  // Saved images are several times larger than thumbnails, so they serve only offline.
+  const getImageUri = (slide: Slide) =>
+    (isOnline ? undefined : savedRevision.data?.imageUris.get(slide.index)) ??
+    mediaStore.getImageUrl(slide.imagePath, THUMBNAIL_WIDTH);
 
   const cells = useMemo(() => {
     const slidesByIndex = new Map(slides?.map((slide) => [slide.index, slide]));
@@ -59,7 +69,7 @@ export function SlideGrid({ deck, polls, header }: SlideGridProps) {
         <SlideCell
           index={index}
           slide={slide}
-          imageUri={slide && mediaStore.getImageUrl(slide.imagePath, THUMBNAIL_WIDTH)}
+          imageUri={slide && getImageUri(slide)}
           pollCount={polls.filter((poll) => poll.afterSlideIndex === index).length}
           columnCount={columnCount}
           onOpen={deck.status === 'ready' ? openSlide : undefined}

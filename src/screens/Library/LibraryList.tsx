@@ -5,8 +5,8 @@ import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { StatusPlaceholder } from '../../components/StatusPlaceholder';
 import { UnderlinedTabs } from '../../components/UnderlinedTabs';
 import { usePalette } from '../../contexts/ColorSchemeProvider';
+import { filterLibraryItems, type LibraryTab } from '../../services/library/filterLibraryItems';
 import type { LibraryItem } from '../../services/library/libraryItems';
-import { filterLibraryItems, type LibraryTab } from './filterLibraryItems';
 import { LibraryRow } from './LibraryRow';
 
 const TABS: readonly LibraryTab[] = ['all', 'decks', 'pollSets'];

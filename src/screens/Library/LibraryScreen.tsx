@@ -1,7 +1,7 @@
 import type { PollSet } from '@cuelight/domain/polls';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
@@ -144,7 +144,11 @@ export function LibraryScreen({ navigation }: TabScreenProps<'Library'>) {
   return (
     <Screen header={header} testID="library-screen">
       {items && <OfflineBanner />}
-      {searchText === null && <LiveSessionCards />}
+      {searchText === null && (
+        <ScrollView alwaysBounceVertical={false} style={styles.liveSessions}>
+          <LiveSessionCards />
+        </ScrollView>
+      )}
       {renderContent()}
 
       <ActionSheet
@@ -191,4 +195,6 @@ const styles = StyleSheet.create({
     paddingEnd: space.sm,
   },
   searchField: { flex: 1 },
+  // Many open surveys scroll here, and leave the rest of the screen to the list.
+  liveSessions: { flexGrow: 0, flexShrink: 0, maxHeight: '40%', marginTop: space.xs },
 });

@@ -1,9 +1,9 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { pressControl, waitForTextToGo } from './remoteSteps';
 
 export async function typeText(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
-  await screen.findByDisplayValue(text, { normalizer: (value) => value });
+  await waitFor(() => expect(screen.getByLabelText(label).props.value).toBe(text));
 }
 
 /** Opens a menu and presses one of its actions. `actionName` may be followed by a description. */
@@ -14,7 +14,7 @@ export async function chooseAction(menuName: string, actionName: string): Promis
 
 /** Presses a button of the dialog with this heading, and waits until the dialog has gone. */
 export async function answerDialog(heading: string, buttonName: string): Promise<void> {
-  const dialog = within(await screen.findByLabelText(heading));
+  const dialog = within((await screen.findAllByLabelText(heading))[0]);
   fireEvent.press(await dialog.findByRole('button', { name: buttonName, disabled: false }));
   await waitForTextToGo(heading);
 }

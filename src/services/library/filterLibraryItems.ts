@@ -1,6 +1,6 @@
 import Fuse from 'fuse.js';
 
-import { isDeck, type LibraryItem } from '../../services/library/libraryItems';
+import { isDeck, type LibraryItem } from './libraryItems';
 
 export type LibraryTab = 'all' | 'decks' | 'pollSets';
 
