@@ -24,6 +24,11 @@ import { expect, test } from '../support/browser/fixtures';
 import { cutNetwork, restoreNetwork } from '../support/browser/network';
 import { storeResponses, updateSessionAsServer } from '../support/liveServer';
 import { answerPoll, askQuestion, joinSession, upvoteQuestion } from '../support/participants';
+import {
+  createReadyRecording,
+  shareRecording,
+  startRecordableSession,
+} from '../support/recordings';
 import { endSession, showSlide } from '../support/sessions';
 
 const CLOUD_TERM_COUNTS = {
@@ -102,7 +107,7 @@ test('slides', async ({ openWebPage }) => {
   await page.getByText('The presenter has paused the slides').waitFor();
   await captureWebScene(page, 'blank-screen');
 
-  await page.route('**/assets/index.esm-*', () => undefined);
+  await page.route('**/assets/connectedModules-*.js', () => undefined);
   await changeSettings(talk, { isScreenBlank: false });
   await page.reload({ waitUntil: 'commit' });
   await page.getByRole('status', { name: 'Loading' }).waitFor();
@@ -250,6 +255,15 @@ test('questions and contact', async ({ openWebPage }) => {
   await page.getByText('This session has ended').waitFor();
   await page.getByLabel('4 stars').check();
   await captureWebScene(page, 'ended');
+});
+
+test('ended with a recording', async ({ openWebPage }) => {
+  const { presenter, session, deck } = await startRecordableSession();
+  await shareRecording(presenter, await createReadyRecording(presenter, session, deck));
+  await endSession(presenter, session);
+  const page = await openWebPage(`/j/${session.code}`);
+  await page.getByText('Watch the recording').waitFor();
+  await captureWebScene(page, 'ended-with-recording');
 });
 
 test('survey', async ({ openWebPage }) => {

@@ -15,3 +15,8 @@ export function loadConnectedModules(environment: WebEnvironment) {
   connectedModules ??= importAndConnect(environment);
   return connectedModules;
 }
+
+/** `startAudiencePage` recovers from a failed download by reloading the page. */
+export function logLoadFailure(error: unknown): void {
+  console.warn('Loading the Firebase SDK failed', error);
+}

@@ -5,6 +5,14 @@
   padding: env(safe-area-inset-top) env(safe-area-inset-right) 0 env(safe-area-inset-left);
 }
 
+/* The connection banner stays in view when the page scrolls. */
+.session > header:has(.banner) {
+  position: sticky;
+  top: 0;
+  z-index: 3;
+  background: var(--color-page);
+}
+
 .top-bar {
   display: flex;
   align-items: center;
@@ -40,7 +48,7 @@
   margin: 0 auto;
 }
 
-/* The image's own proportions set the height, so pages of any shape fit whole. */
+/* The slide's proportions set the height, and a page of any shape fits whole. */
 .slide-frame {
   position: relative;
   width: 100%;
@@ -131,5 +139,19 @@ html {
     border: 0;
     border-radius: var(--radius-md);
     box-shadow: 0 0 0 1px var(--color-line);
+  }
+}
+
+/* With no slide beside it, the panel is a card on a wide screen. */
+@media (min-width: 760px) and (min-height: 42em) {
+  .session__body:has(> .session__panel:only-child) {
+    padding: var(--space-xxl);
+    background: var(--color-surface);
+  }
+
+  .session__panel:only-child {
+    border: var(--hairline);
+    border-radius: var(--radius-lg);
+    background: var(--color-page);
   }
 }

@@ -1,6 +1,7 @@
 import { LEAD_CONSENT_TEXT } from '@cuelight/domain/consent';
 import { leadFormSchema } from '@cuelight/domain/leads';
 import { MAX_DISPLAY_NAME_LENGTH, MAX_EMAIL_LENGTH } from '@cuelight/domain/limits';
+import { signal } from '@preact/signals';
 import { useState } from 'preact/hooks';
 import { Button } from '../../shared/components/Button';
 import { Checkbox, FieldError, Form, TextField } from '../../shared/components/Fields';
@@ -12,9 +13,16 @@ import { loadConnectedModules } from '../loadConnectedModules';
 import { t } from '../translations';
 import { SentConfirmation } from './SentConfirmation';
 
+// Outside the component: people fill in the form as the talk ends, and the ended page replaces it.
+const draft = signal<{ name?: string; email?: string; phone?: string; consent?: boolean }>({});
+
+function updateDraft(changes: typeof draft.value): void {
+  draft.value = { ...draft.value, ...changes };
+}
+
 export function LeadForm({ code, initialName = '' }: { code: string; initialName?: string }) {
   const environment = useEnvironment();
-  const [lead, setLead] = useState({ name: initialName, email: '', phone: '', consent: false });
+  const lead = { name: initialName, email: '', phone: '', consent: false, ...draft.value };
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const submission = useAsyncAction(async () => {
     const { firebase, submitLead } = await loadConnectedModules(environment);
@@ -28,7 +36,7 @@ export function LeadForm({ code, initialName = '' }: { code: string; initialName
     label: t(`lead.${field}`),
     value: lead[field],
     error: getFieldError(field),
-    onChange: (value: string) => setLead((previous) => ({ ...previous, [field]: value })),
+    onChange: (value: string) => updateDraft({ [field]: value }),
   });
 
   function handleSubmit() {
@@ -67,7 +75,7 @@ export function LeadForm({ code, initialName = '' }: { code: string; initialName
       <Checkbox
         isChecked={lead.consent}
         error={getFieldError('consent')}
-        onChange={(consent) => setLead((previous) => ({ ...previous, consent }))}
+        onChange={(consent) => updateDraft({ consent })}
       >
         {LEAD_CONSENT_TEXT[language]}
       </Checkbox>

@@ -12,7 +12,7 @@ import { formatNumber, tCommon } from '../../shared/localization';
 import { useEnvironment } from '../../shared/renderPage';
 import { FeedbackForm } from '../forms/FeedbackForm';
 import { LeadForm } from '../forms/LeadForm';
-import { loadConnectedModules } from '../loadConnectedModules';
+import { loadConnectedModules, logLoadFailure } from '../loadConnectedModules';
 import { getStoredEntries, isAnswerCounted } from '../participant/outboxEntries';
 import { joinedSessions } from '../storage';
 import { t } from '../translations';
@@ -57,7 +57,7 @@ export function EndedPage(props: Omit<EndedLink, 'kind'>) {
   const heading = getErrorCodeMessage('sessionEnded');
   useDocumentTitle(heading);
   // The forms need the SDK; loading it now keeps a failed download from discarding typed text.
-  useEffect(() => void loadConnectedModules(environment), [environment]);
+  useEffect(() => void loadConnectedModules(environment).catch(logLoadFailure), [environment]);
 
   return (
     <NarrowPage>

@@ -5,7 +5,7 @@ import { LoadingSkeleton } from '../../shared/components/StatusMessage';
 import { useIsOnline } from '../../shared/hooks/useIsOnline';
 import { useEnvironment } from '../../shared/renderPage';
 import type { WebEnvironment } from '../../shared/WebEnvironment';
-import { loadConnectedModules } from '../loadConnectedModules';
+import { loadConnectedModules, logLoadFailure } from '../loadConnectedModules';
 import type { RefusalCode } from '../participant/Presence';
 import { SessionLayout } from '../SessionLayout';
 import { SlideFrame } from '../slides/SlideFrame';
@@ -35,7 +35,7 @@ export function SessionPage({ link }: { link: LiveLink }) {
   const connecting = useMemo(() => connectToSession(environment, code), [environment, code]);
   const [connected, setConnected] = useState<Awaited<typeof connecting> | null>(null);
 
-  useEffect(() => void connecting.then(setConnected), [connecting]);
+  useEffect(() => void connecting.then(setConnected, logLoadFailure), [connecting]);
   // After a permanent link, a reload has to return to this session even once it has ended.
   useEffect(() => history.replaceState(null, '', getJoinUrl('', code)), [code]);
 

@@ -16,8 +16,11 @@ export function createPresenceServer(
 ): PresenceServer {
   // A second sign-in beside the first would create a second identity.
   let signIn: Promise<string> | null = null;
+  // Sent with every join until one is admitted, so a name outlasts "Session full".
+  let requestedName = requestedNames.read(code);
 
   async function joinSession(displayName: string | null): Promise<Admission> {
+    requestedName = displayName ?? requestedName;
     signIn ??= signInParticipant(firebase, code).finally(() => {
       signIn = null;
     });
@@ -25,8 +28,9 @@ export function createPresenceServer(
     const { serverTimeMs, ...admission } = await callOperation(
       firebase.functions,
       joinSessionOperation,
-      { code, displayName: displayName ?? requestedNames.read(code) },
+      { code, displayName: requestedName },
     );
+    if (admission.displayName === requestedName) requestedName = undefined;
     requestedNames.remove(code);
     joinedSessions.write(code, true);
     return { ...admission, participantId, clockOffsetMs: serverTimeMs - Date.now() };

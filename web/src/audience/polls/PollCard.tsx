@@ -2,13 +2,13 @@ import type { PublicRun } from '@cuelight/domain/pollRuns';
 import { isRunOpen } from '@cuelight/domain/pollStatistics';
 import { mdiCheckCircle, mdiClockAlertOutline, mdiClockOutline, mdiLockOutline } from '@mdi/js';
 import type { ComponentChildren } from 'preact';
-import { useRef } from 'preact/hooks';
+import { useEffect, useRef } from 'preact/hooks';
 import { Icon } from '../../shared/components/Icon';
+import { QuizCountdown } from '../../shared/pollResults/QuizCountdown';
 import { useLiveSession, useServerTime } from '../live/LiveSessionContext';
 import { NameNotice } from '../live/NameNotice';
 import { t } from '../translations';
 import { AnswerForm } from './AnswerForm';
-import { QuizCountdown } from './QuizCountdown';
 import { RunOutcome } from './RunOutcome';
 import './polls.css';
 
@@ -23,10 +23,14 @@ const STATUS_ICON_PATHS = {
 };
 
 function Instructions({ run }: { run: PublicRun }) {
-  const { displayName } = useLiveSession().admission;
+  const { session, admission } = useLiveSession();
+  const { displayName } = admission;
   const instruction = t(`poll.instruction.${getInstructionKey(run)}`);
   if (run.hasAnonymousResults) {
     return <p class="caption">{t('poll.anonymousNotice', { instruction })}</p>;
+  }
+  if (session.identityRequirement === 'studentId') {
+    return <p class="caption">{t('poll.studentIdNotice', { instruction })}</p>;
   }
   const notice = t(run.isQuiz ? 'quiz.namedNotice' : 'poll.namedNotice', { instruction });
   return <NameNotice text={displayName ? `${notice} (${displayName})` : notice} />;
@@ -48,6 +52,7 @@ interface PollCardProps {
 /** One run, from its form to its results. Give it a `key` per run. */
 export function PollCard({ run, secondaryAction, nextAction }: PollCardProps) {
   const { session, participant } = useLiveSession();
+  const cardRef = useRef<HTMLDivElement>(null);
   const headingRef = useRef<HTMLHeadingElement>(null);
   const quizClosesAt = session.mode === 'live' && run.state === 'open' ? run.closesAt : null;
   const serverTimeMs = useServerTime(quizClosesAt === null ? null : COUNTDOWN_INTERVAL_MS);
@@ -55,8 +60,14 @@ export function PollCard({ run, secondaryAction, nextAction }: PollCardProps) {
   const answer = participant.answers.entries.value.get(run.id);
   const status = answer?.status ?? (isOpen ? null : 'closed');
 
+  // On a short screen the options are below the slide, and a long poll may have been scrolled.
+  useEffect(() => {
+    cardRef.current?.scrollIntoView({ block: 'nearest' });
+    headingRef.current?.scrollIntoView({ block: 'nearest' });
+  }, []);
+
   return (
-    <>
+    <div ref={cardRef} class="poll-body">
       <div class="poll-heading">
         {isOpen && quizClosesAt !== null && (
           <QuizCountdown
@@ -89,6 +100,6 @@ export function PollCard({ run, secondaryAction, nextAction }: PollCardProps) {
           {nextAction && <div class="panel-footer poll-actions">{nextAction}</div>}
         </div>
       )}
-    </>
+    </div>
   );
 }

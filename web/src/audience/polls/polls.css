@@ -5,6 +5,7 @@
 
 .poll-heading > h2 {
   margin-bottom: var(--space-xs);
+  scroll-margin-top: 60px;
 }
 
 .poll-body {
@@ -20,6 +21,12 @@
 .panel-footer.poll-actions {
   flex-flow: row wrap;
   gap: var(--space-sm);
+  background: linear-gradient(transparent, var(--color-page) var(--space-md));
+}
+
+/* Until there is an answer to send, the button must not cover the options. */
+.panel-footer.poll-actions:has(:disabled) {
+  position: static;
 }
 
 .poll-actions .button--primary {
@@ -96,38 +103,6 @@
   background: var(--color-surface);
   font: var(--font-body-bold);
   white-space: pre-line;
-}
-
-.progress-track {
-  flex: 1;
-  height: 6px;
-  overflow: hidden;
-  border-radius: var(--radius-pill);
-  background: var(--color-line);
-  color: var(--color-accent);
-}
-
-.progress-track span {
-  display: block;
-  height: 100%;
-  border-radius: inherit;
-  background: currentColor;
-  transition: width 250ms linear;
-}
-
-.countdown {
-  display: flex;
-  align-items: center;
-  gap: var(--space-sm);
-  margin-bottom: var(--space-md);
-  color: var(--color-accent);
-  font: var(--font-caption-bold);
-  font-variant-numeric: tabular-nums;
-}
-
-.countdown[data-urgent='true'],
-.countdown[data-urgent='true'] .progress-track {
-  color: var(--color-danger);
 }
 
 .verdict {

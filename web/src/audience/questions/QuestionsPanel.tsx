@@ -5,6 +5,7 @@ import { Banner } from '../../shared/components/Banner';
 import { Button } from '../../shared/components/Button';
 import { SegmentedControl } from '../../shared/components/SegmentedControl';
 import { LoadingSkeleton, StatusMessage } from '../../shared/components/StatusMessage';
+import { useStableOrder } from '../../shared/hooks/useStableOrder';
 import { useLiveSession, useServerTime } from '../live/LiveSessionContext';
 import { t } from '../translations';
 import { QuestionComposer } from './QuestionComposer';
@@ -12,7 +13,6 @@ import { QuestionRow } from './QuestionRow';
 import { ReportDialog } from './ReportDialog';
 import { UnsentQuestions } from './UnsentQuestions';
 import { useQuestions } from './useQuestions';
-import { useStableOrder } from './useStableOrder';
 import './questions.css';
 
 const AGE_REFRESH_INTERVAL_MS = 30_000;

@@ -3,11 +3,12 @@ import {
   PUBLIC_QUESTION_STATES,
   questionSchema,
   sortQuestions,
+  type Question,
   type QuestionOrder,
 } from '@cuelight/domain/questions';
 import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 import { useEffect, useMemo, useRef, useState } from 'preact/hooks';
-import { useQuerySnapshot } from '../../shared/hooks/useSnapshots';
+import { useQuerySnapshot, type SnapshotState } from '../../shared/hooks/useSnapshots';
 import { useLiveSession } from '../live/LiveSessionContext';
 
 const PAGE_SIZE = 25;
@@ -24,10 +25,10 @@ function useIsDocumentVisible(): boolean {
   return isVisible;
 }
 
-/** Keeps the previous data while a new query loads, so that the list does not blink. */
-function useLatestDefined<Value>(value: Value | undefined): Value | undefined {
-  const latestRef = useRef(value);
-  latestRef.current = value ?? latestRef.current;
+/** Keeps the last list from the server while a new query loads or the device is offline. */
+function useLatestServerData({ data, isFromCache }: SnapshotState<Question[]>) {
+  const latestRef = useRef<Question[] | undefined>(undefined);
+  if (data && !isFromCache) latestRef.current = data;
   return latestRef.current;
 }
 
@@ -70,8 +71,8 @@ export function useQuestions(order: QuestionOrder, isSelected: boolean) {
   );
   const publicSnapshot = useQuerySnapshot(isOnScreen ? publicQuery : null, questionSchema);
   const ownSnapshot = useQuerySnapshot(isOnScreen ? ownQuery : null, questionSchema);
-  const publicQuestions = useLatestDefined(publicSnapshot.data);
-  const ownQuestions = useLatestDefined(ownSnapshot.data) ?? [];
+  const publicQuestions = useLatestServerData(publicSnapshot);
+  const ownQuestions = useLatestServerData(ownSnapshot) ?? [];
 
   const publicIds = new Set(publicQuestions?.map(({ id }) => id));
   const otherOwnQuestions = ownQuestions.filter(

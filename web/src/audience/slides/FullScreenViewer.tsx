@@ -61,6 +61,12 @@ export function FullScreenViewer(props: FullScreenViewerProps) {
   }, []);
   useEffect(() => void panzoomRef.current?.reset({ animate: false }), [slide.index]);
 
+  // The page is inert until full screen has ended, so closing first could not return the focus.
+  function exitViewer() {
+    if (document.fullscreenElement) void document.exitFullscreen();
+    else onClose();
+  }
+
   function panWithArrowKey(event: TargetedKeyboardEvent<HTMLDialogElement>) {
     const direction = PAN_DIRECTIONS[event.key];
     if (!direction) return;
@@ -102,7 +108,7 @@ export function FullScreenViewer(props: FullScreenViewerProps) {
           <IconButton
             label={t('slides.exitFullScreen')}
             iconPath={mdiFullscreenExit}
-            onClick={onClose}
+            onClick={exitViewer}
           />
         </div>
       </div>

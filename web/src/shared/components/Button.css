@@ -20,6 +20,16 @@
   text-decoration: none;
 }
 
+.button--small {
+  min-height: var(--size-min-touch-target);
+  padding-inline: var(--space-lg);
+}
+
+.button--tinted {
+  background: var(--color-accent-tint);
+  color: var(--color-accent);
+}
+
 .button--primary,
 .icon-button--filled {
   background: var(--color-accent);
@@ -72,7 +82,9 @@
 }
 
 @media (hover: hover) {
-  :is(.button--primary, .button--danger, .icon-button--filled):hover:not(:disabled) {
+  :is(.button--primary, .button--tinted, .button--danger, .icon-button--filled):hover:not(
+      :disabled
+    ) {
     filter: brightness(0.93);
   }
 

@@ -3,12 +3,15 @@ import { Icon } from './Icon';
 import './Button.css';
 
 interface ButtonAppearance {
-  variant?: 'primary' | 'secondary' | 'plain' | 'danger';
+  variant?: 'primary' | 'secondary' | 'tinted' | 'plain' | 'danger';
+  size?: 'regular' | 'small';
+  /** Replaces the text as the accessible name. It must contain the text. */
+  label?: string;
   iconPath?: string;
   children: ComponentChildren;
 }
 
-interface ButtonProps extends ButtonAppearance {
+export interface ButtonProps extends ButtonAppearance {
   type?: 'button' | 'submit';
   disabled?: boolean;
   /** Shows a spinner and ignores presses, but keeps the keyboard focus. */
@@ -20,7 +23,8 @@ export function Button(props: ButtonProps) {
   const { variant = 'primary', type = 'button', iconPath, isBusy = false } = props;
   return (
     <button
-      class={`button button--${variant}`}
+      class={`button button--${variant} button--${props.size ?? 'regular'}`}
+      aria-label={props.label}
       type={type}
       disabled={props.disabled}
       aria-disabled={isBusy || undefined}
@@ -41,7 +45,8 @@ export function LinkButton(props: LinkButtonProps) {
   const { variant = 'primary', iconPath, opensNewTab } = props;
   return (
     <a
-      class={`button button--${variant}`}
+      class={`button button--${variant} button--${props.size ?? 'regular'}`}
+      aria-label={props.label}
       href={props.href}
       target={opensNewTab ? '_blank' : undefined}
       rel={opensNewTab ? 'noopener noreferrer' : undefined}
@@ -52,7 +57,7 @@ export function LinkButton(props: LinkButtonProps) {
   );
 }
 
-interface IconButtonProps {
+export interface IconButtonProps {
   label: string;
   iconPath: string;
   variant?: 'plain' | 'filled';

@@ -127,6 +127,11 @@ export function Form({ onSubmit, class: className = 'stack', children }: FormPro
       onSubmit={(event) => {
         event.preventDefault();
         onSubmit();
+        // After the next render, which marks the invalid fields. One may be out of view.
+        const form = event.currentTarget;
+        requestAnimationFrame(() =>
+          form.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus(),
+        );
       }}
     >
       {children}

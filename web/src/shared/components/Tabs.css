@@ -1,6 +1,8 @@
 .tabs {
   display: flex;
   flex: none;
+  flex-wrap: wrap;
+  overflow-wrap: normal;
   border-bottom: var(--hairline);
 }
 
@@ -10,7 +12,7 @@
   align-items: center;
   justify-content: center;
   gap: 6px;
-  min-width: 26%;
+  min-width: 22%;
   min-height: 46px;
   margin-bottom: -1px;
   padding: var(--space-xs) var(--space-sm);
@@ -23,9 +25,14 @@
     border-color var(--duration-transition);
 }
 
-.tabs__tab:hover,
 .tabs__tab:active {
-  color: var(--color-text);
+  background: var(--color-surface);
+}
+
+@media (hover: hover) {
+  .tabs__tab:hover {
+    background: var(--color-surface);
+  }
 }
 
 .tabs__tab[aria-selected='true'] {

@@ -1,4 +1,6 @@
 import type { ComponentChildren, TargetedKeyboardEvent } from 'preact';
+import { formatNumber } from '../localization';
+import { Pill } from './Banner';
 import './Tabs.css';
 
 export interface Tab<Id extends string> {
@@ -6,6 +8,8 @@ export interface Tab<Id extends string> {
   label: string;
   /** Shows a dot, which screen readers read as this text. */
   badgeLabel?: string;
+  /** Shown beside the label unless it is 0. */
+  count?: number;
 }
 
 interface TabsProps<Id extends string> {
@@ -49,6 +53,7 @@ export function Tabs<Id extends string>({ label, tabs, selectedId, onSelect }: T
           onKeyDown={(event) => handleKeyDown(event, index)}
         >
           {tab.label}
+          {!!tab.count && <Pill tone="accent">{formatNumber(tab.count)}</Pill>}
           {tab.badgeLabel && <span class="tabs__badge" role="img" aria-label={tab.badgeLabel} />}
         </button>
       ))}

@@ -100,6 +100,7 @@ export function useQuerySnapshot<Schema extends z.ZodType>(
     return (onData, onError) =>
       onSnapshot(
         query,
+        { includeMetadataChanges: true },
         ({ docs, metadata }) =>
           onData(
             docs.map((snapshot) => parseSnapshot(schema, snapshot)),

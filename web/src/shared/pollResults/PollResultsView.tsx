@@ -25,12 +25,14 @@ interface PollResultsViewProps {
   results: PollResults;
   ownChoices?: number[] | null;
   correctChoices?: number[] | null;
+  hidesCounts?: boolean;
 }
 
 /** The results of any poll type. Everything is sized in em, so the parent's font size scales it. */
 export function PollResultsView(props: PollResultsViewProps) {
-  const { poll, results, ownChoices, correctChoices } = props;
-  const tally = { counts: results.counts, responseCount: results.responseCount, ownChoices };
+  const { poll, results, ownChoices, correctChoices, hidesCounts } = props;
+  const { counts, responseCount } = results;
+  const tally = { counts, responseCount, ownChoices, hidesCounts };
   switch (poll.type) {
     case 'multi':
     case 'truefalse':

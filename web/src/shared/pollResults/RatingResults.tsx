@@ -8,6 +8,7 @@ interface RatingResultsProps {
   counts: number[];
   responseCount: number;
   ownChoices?: number[] | null;
+  hidesCounts?: boolean;
 }
 
 function Stars({ count }: { count: number }) {

@@ -11,6 +11,8 @@ interface ResultBarsProps {
   ownChoices?: number[] | null;
   /** A revealed quiz highlights these instead of the leading option. */
   correctChoices?: number[] | null;
+  /** Shows only percentages. */
+  hidesCounts?: boolean;
 }
 
 export function ResultBars(props: ResultBarsProps) {
@@ -35,7 +37,9 @@ export function ResultBars(props: ResultBarsProps) {
               {isCorrect && <Pill tone="success">{tCommon('poll.correct')}</Pill>}
             </span>
             <span class="result-bar__figures">
-              {formatNumber(count)} ({formatPercentage(percentage)})
+              {props.hidesCounts
+                ? formatPercentage(percentage)
+                : `${formatNumber(count)} (${formatPercentage(percentage)})`}
             </span>
             <span class="result-bar__track">
               <span class="result-bar__fill" style={{ width: `${percentage}%` }} />

@@ -8,7 +8,7 @@ export const CLOUD_FONT = { font: 'system-ui', weight: 700 };
 // A few fixed sizes, so that most new answers resize no word and therefore move none.
 const FONT_SIZES = [18, 26, 36, 50];
 const MAX_LABEL_LENGTH = 28;
-const WORD_PADDING = 3;
+const WORD_PADDING = 4;
 const MAX_SCALE = 1.4;
 
 interface CloudWord {

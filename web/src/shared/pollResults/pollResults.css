@@ -155,7 +155,7 @@
 }
 
 .word-cloud__color-3 {
-  fill: var(--color-warning);
+  fill: var(--color-muted-text);
 }
 
 .leaderboard li {

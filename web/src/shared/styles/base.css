@@ -191,3 +191,20 @@ button:disabled {
 .focus-target {
   outline: none;
 }
+
+.progress-track {
+  flex: 1;
+  height: 0.42em;
+  overflow: hidden;
+  border-radius: var(--radius-pill);
+  background: var(--color-line);
+  color: var(--color-accent);
+}
+
+.progress-track span {
+  display: block;
+  height: 100%;
+  border-radius: inherit;
+  background: currentColor;
+  transition: width 250ms linear;
+}

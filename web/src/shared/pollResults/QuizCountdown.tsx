@@ -1,6 +1,7 @@
 import { mdiTimerOutline } from '@mdi/js';
-import { Icon } from '../../shared/components/Icon';
-import { t } from '../translations';
+import { Icon } from '../components/Icon';
+import { tCommon } from '../localization';
+import './QuizCountdown.css';
 
 const URGENT_SECOND_COUNT = 5;
 
@@ -16,11 +17,11 @@ export function QuizCountdown({ openedAt, closesAt, serverTimeMs }: QuizCountdow
   const secondCount = Math.ceil(remainingMs / 1000);
   return (
     <div class="countdown" role="timer" data-urgent={secondCount <= URGENT_SECOND_COUNT}>
-      <Icon path={mdiTimerOutline} size={18} />
+      <Icon path={mdiTimerOutline} size="1.4em" />
       <span class="progress-track">
         <span style={{ width: `${(remainingMs / durationMs) * 100}%` }} />
       </span>
-      {t('quiz.secondsLeft', { count: secondCount })}
+      {tCommon('poll.secondsLeft', { count: secondCount })}
     </div>
   );
 }
