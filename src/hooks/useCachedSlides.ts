@@ -29,6 +29,16 @@ function useSlideCache(): SlideCache {
   }, [fileSystem, mediaStore, uid]);
 }
 
+/** What the device has of a revision: `data` is `null` if nothing. Downloads nothing. */
+export function useSavedRevision(revisionId: string | null) {
+  const slideCache = useSlideCache();
+  return useQuery({
+    queryKey: getSavedRevisionKey(revisionId),
+    queryFn: () => (revisionId === null ? null : slideCache.readRevision(revisionId)),
+    gcTime: 0,
+  });
+}
+
 export type CachedSlides = ReturnType<typeof useCachedSlides>;
 
 /**
@@ -44,11 +54,7 @@ export function useCachedSlides({ deckId, revisionId }: RevisionReference) {
   const serverSlides = useSlides(deckId, revisionId);
   const slidesToSave = serverSlides.data?.length ? serverSlides.data : undefined;
 
-  const savedCopy = useQuery({
-    queryKey: getSavedRevisionKey(revisionId),
-    queryFn: () => (revisionId === null ? null : slideCache.readRevision(revisionId)),
-    gcTime: 0,
-  });
+  const savedCopy = useSavedRevision(revisionId);
 
   useEffect(() => {
     if (revisionId === null || !slidesToSave || !isOnline) {

@@ -37,10 +37,15 @@ export async function swipeToNextSlide(page: Page): Promise<void> {
 
 /** Opens the poll from the slide's offer or from the list, and waits until it is open. */
 export async function openPollOnRemote(page: Page, question: string): Promise<void> {
-  await page
-    .getByRole('button', { name: /^Open( poll)?: / })
-    .and(page.getByLabel(question))
-    .click();
+  const openButton = page.getByRole('button', { name: `Open poll: ${question}` });
+  const collapsedRow = page.getByRole('button', { expanded: false }).filter({ hasText: question });
+  // The row of the current slide's poll turns into the offer once the runs have loaded.
+  await expect(async () => {
+    if (await collapsedRow.isVisible()) {
+      await collapsedRow.click({ timeout: 2_000 });
+    }
+    await openButton.click({ timeout: 2_000 });
+  }).toPass({ timeout: 30_000 });
   await expect(page.getByRole('heading', { name: question })).toBeVisible();
 }
 

@@ -17,6 +17,7 @@ type SessionOptions = Pick<Session, 'mode' | 'closesAt'> & { settings: SessionSe
 
 interface SessionOptionsSheetProps {
   isVisible: boolean;
+  hasDeck: boolean;
   pollCount: number;
   onClose: () => void;
   /** Called once the sheet has gone. The choices stay, in case starting fails. */
@@ -25,6 +26,7 @@ interface SessionOptionsSheetProps {
 
 export function SessionOptionsSheet({
   isVisible,
+  hasDeck,
   pollCount,
   onClose,
   onStart,
@@ -88,7 +90,7 @@ export function SessionOptionsSheet({
       {isSurvey && <ClosingDateField value={closesAt} onChange={setClosesAt} />}
       <SessionSettingsFields
         settings={settings}
-        hasSlides={false}
+        hasSlides={hasDeck && !isSurvey}
         onChange={(change) => setSettings({ ...settings, ...change })}
       />
     </BottomSheet>

@@ -74,6 +74,7 @@ export function StartSessionButton({
       />
       <SessionOptionsSheet
         isVisible={isSheetVisible}
+        hasDeck={deck !== null}
         pollCount={pollCount}
         onClose={() => setIsSheetVisible(false)}
         onStart={(options) => startSession.mutate({ pollSetId, ...options })}

@@ -35,7 +35,7 @@ export function PollResultsView({ poll, results }: PollResultsViewProps) {
     case 'rating':
       return <RatingResults counts={counts} />;
     case 'open':
-      if (results.recentAnswers.length === 0) {
+      if ((poll.isWordCloud ? results.terms : results.recentAnswers).length === 0) {
         return <AppText color="mutedText">{t('results.noAnswers')}</AppText>;
       }
       return poll.isWordCloud ? (

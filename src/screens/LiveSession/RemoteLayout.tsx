@@ -10,6 +10,7 @@ const LANDSCAPE_RESERVED_HEIGHT = 136;
 /** All that portrait needs besides the slide, with a panel that is still usable. */
 const PORTRAIT_RESERVED_HEIGHT = 420;
 const MIN_STAGE_WIDTH = 200;
+const MIN_PANEL_WIDTH = 320;
 const LANDSCAPE_OVERVIEW_FRACTION = 0.52;
 
 interface RemoteLayoutProps {
@@ -36,7 +37,7 @@ export function RemoteLayout({
   const isLandscape = width > height;
 
   const columnWidth = isLandscape
-    ? width * LANDSCAPE_OVERVIEW_FRACTION
+    ? Math.min(width * LANDSCAPE_OVERVIEW_FRACTION, width - MIN_PANEL_WIDTH)
     : Math.min(width, sizes.maxContentWidth);
   const freeHeight = height - (isLandscape ? LANDSCAPE_RESERVED_HEIGHT : PORTRAIT_RESERVED_HEIGHT);
   const stageWidth = Math.max(

@@ -1,6 +1,6 @@
 import type { Session } from '@cuelight/domain/sessions';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { UnderlinedTabs } from '../../components/UnderlinedTabs';
@@ -18,6 +18,8 @@ import type { PollControls } from './polls/usePollControls';
 import { isAwaitingPresenter } from './questions/questionFilters';
 import { QuestionsTab } from './questions/QuestionsTab';
 import { SpeakerNotes } from './slides/SpeakerNotes';
+
+const MIN_WIDTH_FOR_TWO_BADGES = 375;
 
 /** `notes` has no tab: it opens from the notes under the slide. */
 export type PanelName = 'polls' | 'questions' | 'audience' | 'notes';
@@ -46,6 +48,7 @@ export function RemotePanels({
 }: RemotePanelsProps) {
   const { t } = useTranslation('remote');
   const styles = useThemedStyles(createStyles);
+  const hasRoomForBadges = useWindowDimensions().width >= MIN_WIDTH_FOR_TWO_BADGES;
   const isSurvey = session.mode === 'survey';
   const questions = useSessionQuestions(session.id);
   const polls = usePolls(session.pollSetId);
@@ -66,7 +69,7 @@ export function RemotePanels({
               {
                 value: 'polls',
                 label: t('tabs.polls'),
-                badgeCount: shownRun && panel !== 'polls' ? 1 : 0,
+                badgeCount: shownRun && panel !== 'polls' && hasRoomForBadges ? 1 : 0,
               },
               {
                 value: 'questions',

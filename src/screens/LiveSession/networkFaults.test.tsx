@@ -1,8 +1,10 @@
 import { getSessionCollectionPath } from '@cuelight/domain/firestorePaths';
 import { deleteDeckOperation } from '@cuelight/domain/operations/decks';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { setLogLevel, waitForPendingWrites } from 'firebase/firestore';
 
+import { waitUntil } from '../../../dev/waitUntil';
 import { getAdminFirestore } from '../../../functions/src/core/firebaseAdmin';
 import { startFirestoreProxy, type FirestoreProxy } from '../../../test/support/firestoreProxy';
 import {
@@ -51,6 +53,8 @@ async function renderProxiedTalk() {
   }
   /** A new process has the device's storage and files, but nothing that the SDK had in memory. */
   async function killAndResume() {
+    // The profile is persisted up to a second after the first sign-in.
+    await waitUntil(async () => (await AsyncStorage.getItem('queryCache'))?.includes(client.email));
     await screen.unmountAsync();
     const firebase = await createProxiedClient(talk);
     await renderApp({ account: talk.presenter, device, overrides: { firebase } });

@@ -59,10 +59,15 @@ export class SessionRemote {
       restartConnection: () => void this.restartConnection(),
       onChange: () => this.publishState(),
     });
-    if (options.savedSession) {
-      this.storeSession(options.savedSession);
+    const { savedSession, deviceId } = options;
+    if (savedSession) {
+      this.storeSession(savedSession);
     }
     this.state = this.buildState();
+    // Another device's move is certain. This device's own may be a write that never arrived.
+    if (savedSession && savedSession.slideChangedByDeviceId !== deviceId) {
+      this.synchronizer?.confirmPosition(getConfirmedPosition(savedSession));
+    }
   }
 
   /** The same object until something changes, as `useSyncExternalStore` requires. */

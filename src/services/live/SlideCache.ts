@@ -8,6 +8,8 @@ import type { MediaStore } from '../media/MediaStore';
 export const REMOTE_IMAGE_WIDTH = 960;
 
 const SLIDE_LIST_FILE_NAME = 'slides.json';
+/** One bad image must not hold up the rest, but this many mean a network or disk fault. */
+const MAX_FAILED_DOWNLOAD_COUNT = 3;
 
 export interface SavedRevision {
   slides: Slide[];
@@ -58,14 +60,18 @@ export class SlideCache {
     );
 
     const fileNames = await this.listFileNames(revisionId);
-    for (const slide of slides) {
-      if (signal?.aborted || fileNames.has(getImageFileName(slide))) {
-        continue;
+    const errors: unknown[] = [];
+    for (const slide of slides.filter((candidate) => !fileNames.has(getImageFileName(candidate)))) {
+      if (signal?.aborted || errors.length >= MAX_FAILED_DOWNLOAD_COUNT) {
+        break;
       }
       const url = this.mediaStore.getImageUrl(slide.imagePath, REMOTE_IMAGE_WIDTH);
       await this.writeAtomically(this.getPath(revisionId, getImageFileName(slide)), (path) =>
         this.fileSystem.downloadFile({ url, destinationPath: path, signal }),
-      );
+      ).catch((error: unknown) => errors.push(error));
+    }
+    if (errors.length > 0) {
+      throw errors[0];
     }
   }
 

@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow } from '../../../components/ListRow';
-import { space, type Palette } from '../../../styles/designTokens';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { sizes, space, type Palette } from '../../../styles/designTokens';
 import { useThemedStyles } from '../../../styles/useThemedStyles';
 import { OpenPollButton } from './OpenPollButton';
 import { RunResults } from './RunResults';
@@ -17,7 +19,10 @@ interface PollRowProps {
   controls: PollControls;
 }
 
-/** A poll that is not on the room's screens. Once it has been run, a tap shows its results. */
+/**
+ * A poll that is not on the room's screens. The list reaches down to Next, so a first tap only
+ * expands the row, to its options or latest results and the button that opens it.
+ */
 export function PollRow({ sessionId, poll, latestRunId, controls }: PollRowProps) {
   const { t } = useTranslation('remote');
   const styles = useThemedStyles(createStyles);
@@ -26,32 +31,49 @@ export function PollRow({ sessionId, poll, latestRunId, controls }: PollRowProps
   const details = [
     poll.afterSlideIndex !== null &&
       t('polls.afterSlide', { slideNumber: poll.afterSlideIndex + 1 }),
-    latestRunId
-      ? t(isExpanded ? 'polls.tapToCollapse' : 'polls.tapForResults')
-      : t(`polls.kinds.${specialKind || poll.type}`),
+    t(`polls.kinds.${specialKind || poll.type}`),
+    latestRunId && t('polls.hasRun'),
   ];
+  const openButton = (
+    <OpenPollButton
+      poll={poll}
+      label={t(latestRunId ? 'polls.runAgain' : 'polls.openPoll')}
+      variant="tinted"
+      controls={controls}
+    />
+  );
 
   return (
     <View style={styles.row}>
-      <ListRow
-        title={poll.question}
-        subtitle={details.filter(Boolean).join(' · ')}
-        hasDivider={false}
-        onPress={latestRunId ? () => setIsExpanded(!isExpanded) : undefined}
-        trailing={
-          <View style={styles.button}>
-            <OpenPollButton
-              poll={poll}
-              label={t(latestRunId ? 'polls.runAgain' : 'polls.open')}
-              variant={latestRunId ? 'outline' : 'tinted'}
-              controls={controls}
-            />
-          </View>
-        }
-      />
-      {latestRunId && isExpanded && (
-        <View style={styles.results}>
-          <RunResults sessionId={sessionId} runId={latestRunId} />
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.summary}
+      >
+        <Icon
+          name={latestRunId ? 'check-circle-outline' : 'poll'}
+          size={22}
+          color={latestRunId ? 'success' : 'accent'}
+        />
+        <View style={styles.text}>
+          <AppText numberOfLines={isExpanded ? undefined : 2}>{poll.question}</AppText>
+          <AppText variant="caption" color="mutedText">
+            {details.filter(Boolean).join(' · ')}
+          </AppText>
+        </View>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="mutedText" />
+      </Touchable>
+      {isExpanded && latestRunId && (
+        <RunResults sessionId={sessionId} runId={latestRunId}>
+          {openButton}
+        </RunResults>
+      )}
+      {isExpanded && !latestRunId && (
+        <View style={styles.preview}>
+          <AppText variant="caption" color="mutedText" style={styles.text}>
+            {poll.type === 'multi' && poll.options.join(' · ')}
+          </AppText>
+          {openButton}
         </View>
       )}
     </View>
@@ -60,7 +82,19 @@ export function PollRow({ sessionId, poll, latestRunId, controls }: PollRowProps
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    row: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: palette.line },
-    button: { paddingHorizontal: space.sm },
-    results: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+    row: {
+      paddingHorizontal: space.lg,
+      paddingVertical: space.xs,
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderBottomColor: palette.line,
+    },
+    summary: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.md,
+      minHeight: sizes.minTouchTarget,
+      paddingVertical: space.sm,
+    },
+    text: { flex: 1, gap: 2 },
+    preview: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   pressControl,
@@ -11,7 +11,7 @@ import { createPoll, createPollSet, type PollFields } from '../../../../test/sup
 import { createPresenter } from '../../../../test/support/presenters';
 import { getSession, openPoll, startSession } from '../../../../test/support/sessions';
 import { startTalk, waitForRoomSlide } from '../../../../test/support/talks';
-import * as ListRowModule from '../../../components/ListRow';
+import * as PollRowModule from './PollRow';
 
 /** The remote of a talk whose first poll is open, with a participant for each of `names`. */
 async function renderOpenPoll(names: string[], ...polls: PollFields[]) {
@@ -62,29 +62,41 @@ it('does not count a second answer from the same person', async () => {
 });
 
 it('does not render the list of polls again for a vote', async () => {
-  const renderListRow = jest.spyOn(ListRowModule, 'ListRow');
+  const renderPollRow = jest.spyOn(PollRowModule, 'PollRow');
   const { submitAnswers } = await renderOpenPoll(['Ana'], {}, { question: 'Another poll' });
   await screen.findByText('Another poll');
   await screen.findByText('0 of 1 answered');
   await screen.findByLabelText(/^Elapsed time \d/);
   await waitForSavedSlideImage();
-  expect(renderListRow).toHaveBeenCalled();
-  renderListRow.mockClear();
+  expect(renderPollRow).toHaveBeenCalled();
+  renderPollRow.mockClear();
 
   await submitAnswers([1]);
   await screen.findByLabelText('Every week: 1 (100%)');
 
-  expect(renderListRow).not.toHaveBeenCalled();
-  renderListRow.mockRestore();
+  expect(renderPollRow).not.toHaveBeenCalled();
+  renderPollRow.mockRestore();
 });
 
 it('replaces the open poll when another is opened', async () => {
   const { talk } = await renderOpenPoll([], {}, { question: 'Another poll' });
 
-  await pressControl('Open: Another poll');
+  await pressControl(/^Another poll/);
+  await pressControl('Open poll: Another poll');
 
   await screen.findByRole('heading', { name: 'Another poll' });
   expect((await getSession(talk)).activePollId).toBe(talk.polls[1].id);
+});
+
+it('offers a poll that is written on the spot', async () => {
+  await renderRemote(await startTalk());
+
+  await pressControl('New poll');
+  fireEvent.changeText(await screen.findByLabelText('Question'), 'Coffee break now?');
+  await pressControl('True/false', 'radio');
+  await pressControl('Save poll');
+
+  expect(await screen.findByRole('button', { name: 'Open poll: Coffee break now?' })).toBeEnabled();
 });
 
 it('hides the results from the room', async () => {

@@ -10,7 +10,8 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { StatusPlaceholder } from '../../../components/StatusPlaceholder';
 import type { SubscriptionResult } from '../../../hooks/useSubscription';
 import { useAppNavigation } from '../../../navigation/routes';
-import { space } from '../../../styles/designTokens';
+import { space, type Palette } from '../../../styles/designTokens';
+import { useThemedStyles } from '../../../styles/useThemedStyles';
 import { PanelMessage } from '../PanelMessage';
 import { PollRow } from './PollRow';
 import { getShownRun } from '../../../services/live/pollSelection';
@@ -36,6 +37,7 @@ export function PollsTab({
   controls,
 }: PollsTabProps) {
   const { t } = useTranslation('remote');
+  const styles = useThemedStyles(createStyles);
   const navigation = useAppNavigation();
   const list = useRef<FlatList<Poll>>(null);
   const shownRun = getShownRun(session);
@@ -116,7 +118,13 @@ export function PollsTab({
   );
 }
 
-const styles = StyleSheet.create({
-  leaderboard: { gap: space.md, padding: space.lg },
-  newPollButton: { alignSelf: 'center', marginVertical: space.xs },
-});
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    leaderboard: {
+      gap: space.md,
+      padding: space.lg,
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderBottomColor: palette.line,
+    },
+    newPollButton: { alignSelf: 'center', marginVertical: space.xs },
+  });

@@ -1,4 +1,6 @@
+import { SESSION_IDLE_TIMEOUT_MS } from '@cuelight/domain/limits';
 import type { Session } from '@cuelight/domain/sessions';
+import { millisecondsToHours } from 'date-fns/millisecondsToHours';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
@@ -70,7 +72,9 @@ export function RemoteSheets({
     {
       icon: 'arrow-left',
       label: t('menu.leave'),
-      description: t('menu.leaveDescription'),
+      description: t(`menu.leaveDescription.${session.mode}`, {
+        hours: millisecondsToHours(SESSION_IDLE_TIMEOUT_MS),
+      }),
       onPress: () => navigation.goBack(),
     },
   ];

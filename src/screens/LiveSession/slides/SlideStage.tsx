@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { SlideVideo } from '../../../components/live/SlideVideo';
 import { SlideImage } from '../../../components/SlideImage';
 import type { CachedSlides } from '../../../hooks/useCachedSlides';
 import { useErrorToast } from '../../../hooks/useErrorToast';
@@ -12,7 +14,6 @@ import { radius, space, type Palette } from '../../../styles/designTokens';
 import { useThemedStyles } from '../../../styles/useThemedStyles';
 import { ReactionsPill } from './ReactionsPill';
 import { SlideGestures } from './SlideGestures';
-import { SlideVideo } from './SlideVideo';
 
 interface SlideStageProps {
   session: Session;
@@ -52,9 +53,12 @@ export function SlideStage({
       {session.areReactionsEnabled && (
         <ReactionsPill sessionId={session.id} slideIndex={slideIndex} />
       )}
-      {slide?.video && <SlideVideo key={slideIndex} video={slide.video} />}
+      {slide?.video && !session.isScreenBlank && (
+        <SlideVideo key={slideIndex} video={slide.video} />
+      )}
       {session.isScreenBlank && (
         <View style={styles.notice}>
+          <Icon name="monitor-off" size={28} color="mutedText" />
           <AppText variant="bodyBold" align="center">
             {t('slides.screenIsBlank')}
           </AppText>
@@ -81,7 +85,7 @@ export function SlideStage({
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     stage: { alignSelf: 'center', overflow: 'hidden', borderRadius: radius.md },
-    image: { width: '100%', borderRadius: radius.md },
+    image: { width: '100%', borderRadius: radius.md, borderWidth: 0 },
     notice: {
       ...StyleSheet.absoluteFill,
       alignItems: 'center',
@@ -91,6 +95,8 @@ const createStyles = (palette: Palette) =>
       borderRadius: radius.md,
       borderWidth: 1,
       borderColor: palette.line,
-      backgroundColor: palette.backdrop,
+      backgroundColor: palette.raisedSurface,
+      // Swipes still reach the slide underneath.
+      pointerEvents: 'box-none',
     },
   });

@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
-import { StatusPill } from '../../../components/StatusPill';
-import { useDependencies } from '../../../contexts/DependenciesProvider';
-import { fixedColors, radius, space, type Palette } from '../../../styles/designTokens';
-import { useThemedStyles } from '../../../styles/useThemedStyles';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { StatusPill } from '../StatusPill';
+import { useDependencies } from '../../contexts/DependenciesProvider';
+import { fixedColors, radius, space, type Palette } from '../../styles/designTokens';
+import { useThemedStyles } from '../../styles/useThemedStyles';
 
 /** Plays over the slide's image, which shows again if the video stops or fails. */
 export function SlideVideo({ video }: { video: SlideVideoDetails }) {
