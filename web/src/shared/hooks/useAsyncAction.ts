@@ -9,6 +9,7 @@ interface ActionState {
 /** Tracks an action that the user starts, such as sending a form. `run` never rejects. */
 export function useAsyncAction<Arguments extends unknown[]>(
   action: (...args: Arguments) => Promise<unknown>,
+  describeError: (error: unknown) => string = getErrorMessage,
 ) {
   const [state, setState] = useState<ActionState>({ status: 'idle' });
 
@@ -18,7 +19,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
       await action(...args);
       setState({ status: 'succeeded' });
     } catch (error) {
-      setState({ status: 'failed', errorMessage: getErrorMessage(error) });
+      setState({ status: 'failed', errorMessage: describeError(error) });
     }
   }
 
