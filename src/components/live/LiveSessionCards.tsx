@@ -54,7 +54,13 @@ function LiveSessionCard({ session }: { session: Session }) {
             {session.title}
           </AppText>
           {audienceText && (
-            <AppText variant="caption" color="mutedText" isTabular>
+            <AppText
+              variant="caption"
+              color="mutedText"
+              numberOfLines={1}
+              isTabular
+              style={styles.count}
+            >
               {audienceText}
             </AppText>
           )}
@@ -83,4 +89,5 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   details: { flexDirection: 'row', gap: space.xs, overflow: 'hidden' },
   title: { flexShrink: 1 },
+  count: { flexShrink: 0, maxWidth: '75%' },
 });

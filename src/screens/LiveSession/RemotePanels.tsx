@@ -15,7 +15,7 @@ import { PollOffer } from './polls/PollOffer';
 import { PollsTab } from './polls/PollsTab';
 import { SurveyResults } from './polls/SurveyResults';
 import type { PollControls } from './polls/usePollControls';
-import { isAwaitingPresenter } from './questions/questionFilters';
+import { isAwaitingPresenter } from '../../services/live/questionFilters';
 import { QuestionsTab } from './questions/QuestionsTab';
 import { SpeakerNotes } from './slides/SpeakerNotes';
 

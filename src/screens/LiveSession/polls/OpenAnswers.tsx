@@ -15,7 +15,7 @@ import { useOperationMutation } from '../../../hooks/useOperationMutation';
 import { useOpenAnswers } from '../../../hooks/usePollRuns';
 import { radius, space, type Palette } from '../../../styles/designTokens';
 import { useThemedStyles } from '../../../styles/useThemedStyles';
-import { LIVE_OPERATION_TIMEOUT_MS } from '../operationTimeout';
+import { LIVE_OPERATION_TIMEOUT_MS } from '../../../services/live/operationTimeout';
 import { useStableOrder } from '../useStableOrder';
 
 const NEWEST_ANSWER_COUNT = 3;

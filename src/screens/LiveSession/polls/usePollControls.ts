@@ -11,7 +11,7 @@ import { useDependencies } from '../../../contexts/DependenciesProvider';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useOperationMutation } from '../../../hooks/useOperationMutation';
 import { createDocumentId } from '../../../services/library/commitTransaction';
-import { LIVE_OPERATION_TIMEOUT_MS } from '../operationTimeout';
+import { LIVE_OPERATION_TIMEOUT_MS } from '../../../services/live/operationTimeout';
 import { getShownRun, isRunFinished } from '../../../services/live/pollSelection';
 
 export type PollControls = ReturnType<typeof usePollControls>;

@@ -16,7 +16,7 @@ import { space } from '../../../styles/designTokens';
 import { PanelMessage } from '../PanelMessage';
 import { useStableOrder } from '../useStableOrder';
 import { QuestionActions } from './QuestionActions';
-import { QUESTION_FILTERS, type QuestionFilter } from './questionFilters';
+import { QUESTION_FILTERS, type QuestionFilter } from '../../../services/live/questionFilters';
 import { QuestionRow } from './QuestionRow';
 
 interface QuestionsTabProps {

@@ -1,42 +1,30 @@
-import {
-  setQuestionPinnedOperation,
-  setQuestionStateOperation,
-} from '@cuelight/domain/operations/questions';
-import type { Question, QuestionState } from '@cuelight/domain/questions';
+import type { Question } from '@cuelight/domain/questions';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '../../../contexts/DependenciesProvider';
 import { useToast } from '../../../contexts/ToastProvider';
 import { useErrorToast } from '../../../hooks/useErrorToast';
-import { callOperation } from '../../../services/callOperation';
-import { LIVE_OPERATION_TIMEOUT_MS } from '../operationTimeout';
-
-type Moderation = { state: QuestionState } | { pinned: boolean };
+import {
+  getUndoModeration,
+  moderateQuestion,
+  type Moderation,
+} from '../../../services/live/questionModeration';
 
 export function useQuestionModeration(sessionId: string, question: Question) {
   const { t } = useTranslation(['remote', 'common']);
   const { firebase, haptics } = useDependencies();
   const showToast = useToast();
   const showError = useErrorToast();
-
-  async function sendModeration(moderation: Moderation): Promise<void> {
-    const input = { sessionId, questionId: question.id };
-    const options = { timeoutMs: LIVE_OPERATION_TIMEOUT_MS };
-    const { functions } = firebase;
-    await ('state' in moderation
-      ? callOperation(functions, setQuestionStateOperation, { ...input, ...moderation }, options)
-      : callOperation(functions, setQuestionPinnedOperation, { ...input, ...moderation }, options));
-  }
+  const sendModeration = (moderation: Moderation) =>
+    moderateQuestion(firebase.functions, sessionId, question.id, moderation);
 
   const mutation = useMutation({
     mutationFn: async (moderation: Moderation) => {
       haptics.play('selection');
-      // Pinning also makes a question visible, so one call restores both.
-      const undoModeration = question.pinned ? { pinned: true } : { state: question.state };
       await sendModeration(moderation);
       if ('state' in moderation && moderation.state === 'hidden') {
-        const undo = () => void sendModeration(undoModeration).catch(showError);
+        const undo = () => void sendModeration(getUndoModeration(question)).catch(showError);
         showToast({
           message: t('questions.hiddenToast'),
           action: { label: t('common:undo'), onPress: undo },

@@ -14,7 +14,7 @@ import { QrCode } from '../../../components/QrCode';
 import { useDependencies } from '../../../contexts/DependenciesProvider';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { space } from '../../../styles/designTokens';
-import { formatAddress } from './formatAddress';
+import { formatAddress } from '../../../utils/formatAddress';
 
 const MAX_QR_CODE_SIZE = 220;
 const QR_CODE_HEIGHT_FRACTION = 0.28;

@@ -19,7 +19,7 @@ import { useDependencies } from '../../../contexts/DependenciesProvider';
 import { useToast } from '../../../contexts/ToastProvider';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useOperationMutation } from '../../../hooks/useOperationMutation';
-import { formatAddress } from './formatAddress';
+import { formatAddress } from '../../../utils/formatAddress';
 
 const pairingFormSchema = z.object({
   pairingCode: z.string().refine((text) => parseJoinCode(text) !== null),

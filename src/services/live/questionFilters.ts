@@ -1,5 +1,8 @@
-import type { Question, QuestionOrder } from '@cuelight/domain/questions';
-import { PUBLIC_QUESTION_STATES } from '@cuelight/domain/questions';
+import {
+  PUBLIC_QUESTION_STATES,
+  type Question,
+  type QuestionOrder,
+} from '@cuelight/domain/questions';
 
 export type QuestionFilter = QuestionOrder | 'held' | 'reported' | 'hidden';
 
