@@ -1,24 +1,18 @@
 import type { Poll } from '@cuelight/domain/polls';
-import { POLL_TYPE_TRAITS, type PollType } from '@cuelight/domain/pollTypes';
+import { POLL_TYPE_TRAITS } from '@cuelight/domain/pollTypes';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
 import { ListRow, type ListRowProps } from '../ListRow';
-
-const TYPE_ICONS: Record<PollType, IconName> = {
-  multi: 'poll',
-  truefalse: 'check-circle-outline',
-  open: 'message-text-outline',
-  rating: 'star-outline',
-};
+import { POLL_TYPE_ICONS } from './pollTypeIcons';
 
 function getPollIcon(poll: Poll): IconName {
   if (poll.quiz) {
     return 'trophy-outline';
   }
-  return poll.isWordCloud ? 'cloud-outline' : TYPE_ICONS[poll.type];
+  return poll.isWordCloud ? 'cloud-outline' : POLL_TYPE_ICONS[poll.type];
 }
 
 interface PollRowProps extends Pick<

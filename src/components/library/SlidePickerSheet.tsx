@@ -85,7 +85,7 @@ function SlideChoices({ deck, selectedIndex, onSelect }: SlideChoicesProps) {
       renderItem={({ item: slide, index }) => (
         <ListRow
           title={t('poll.afterSlide', { number: index + 1 })}
-          subtitle={slide && truncateText(slide.text.replace(/\n.*/s, ''), EXCERPT_LENGTH)}
+          subtitle={slide && truncateText(slide.text.replace(/\n[^]*/, ''), EXCERPT_LENGTH)}
           leading={
             <SlideImage
               uri={slide && mediaStore.getImageUrl(slide.imagePath, THUMBNAIL_WIDTH)}

@@ -8,11 +8,10 @@ import { Button } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
 import { DetailHeading } from '../../components/library/DetailHeading';
 import { SlidePickerSheet } from '../../components/library/SlidePickerSheet';
+import { useDeckUpload } from '../../hooks/useDeckUpload';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useModal } from '../../hooks/useModal';
 import { useAppNavigation } from '../../navigation/routes';
-import { selectDeckUpload } from '../../store/deckUploadsSlice';
-import { useAppSelector } from '../../store/hooks';
 import { space } from '../../styles/designTokens';
 import { ConversionCard } from './ConversionCard';
 import { ConversionFailureCard } from './ConversionFailureCard';
@@ -110,7 +109,7 @@ export function DeckOverview({ polls, ...statusProps }: ImportStatusProps & { po
 }
 
 function ImportStatus({ deck, onChooseFile, onCancelImport, onDelete }: ImportStatusProps) {
-  const upload = useAppSelector((state) => selectDeckUpload(state, deck.id));
+  const upload = useDeckUpload(deck);
   const revision = deck.pendingRevision;
 
   switch (revision?.status) {

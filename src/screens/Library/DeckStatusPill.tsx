@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { StatusPill } from '../../components/StatusPill';
 import { useUploadProgress } from '../../contexts/DeckUploadProvider';
+import { useDeckUpload } from '../../hooks/useDeckUpload';
 import { useFormatters } from '../../hooks/useFormatters';
-import { selectDeckUpload, type DeckUpload } from '../../store/deckUploadsSlice';
-import { useAppSelector } from '../../store/hooks';
+import type { DeckUpload } from '../../store/deckUploadsSlice';
 
 /** The state of the deck's import. Renders nothing when no file is being imported. */
 export function DeckStatusPill({ deck }: { deck: Deck }) {
   const { t } = useTranslation('prepare');
-  const upload = useAppSelector((state) => selectDeckUpload(state, deck.id));
+  const upload = useDeckUpload(deck);
   const revision = deck.pendingRevision;
 
   switch (revision?.status) {

@@ -1,12 +1,10 @@
 import { MAX_POLL_QUESTION_LENGTH } from '@cuelight/domain/limits';
 import type { Poll, PollDefinition } from '@cuelight/domain/polls';
-import { POLL_TYPES } from '@cuelight/domain/pollTypes';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { ChipGroup } from '../../components/ChipGroup';
 import { FormTextField } from '../../components/FormTextField';
 import { InlineError } from '../../components/InlineError';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -24,6 +22,7 @@ import { space } from '../../styles/designTokens';
 import { AnswerFields } from './AnswerFields';
 import { changeType } from './pollDraft';
 import { PollSettings } from './PollSettings';
+import { PollTypePicker } from './PollTypePicker';
 import { SlideField } from './SlideField';
 import { usePollForm } from './usePollForm';
 
@@ -90,9 +89,7 @@ export function PollForm({ pollSetId, poll, polls, initialSlideIndex }: PollForm
       testID="poll-editor-screen"
     >
       <View style={styles.fields}>
-        <ChipGroup
-          label={t('poll.typeLabel')}
-          options={POLL_TYPES.map((value) => ({ value, label: t(`poll.type.${value}`) }))}
+        <PollTypePicker
           value={form.draft.type}
           onChange={(type) => form.updateDraft(changeType(form.draft, type))}
         />

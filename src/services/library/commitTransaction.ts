@@ -7,7 +7,7 @@ import {
   type Transaction,
 } from 'firebase/firestore';
 
-const COMMIT_TIMEOUT_MS = 15_000;
+const DEFAULT_TIMEOUT_MS = 15_000;
 const MAX_ATTEMPT_COUNT = 3;
 
 /**
@@ -19,15 +19,22 @@ const MAX_ATTEMPT_COUNT = 3;
 export function commitTransaction(
   firestore: Firestore,
   addWrites: (transaction: Transaction) => unknown,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
 ): Promise<void> {
   return new Promise((resolve, reject) => {
+    let timeoutError: OperationError | null = null;
     const timer = setTimeout(() => {
-      reject(new OperationError('unavailable', `No commit within ${COMMIT_TIMEOUT_MS} ms`));
-    }, COMMIT_TIMEOUT_MS);
+      timeoutError = new OperationError('unavailable', `No commit within timeoutMs ${timeoutMs}`);
+      reject(timeoutError);
+    }, timeoutMs);
 
-    const runAttempt = async (transaction: Transaction) => {
+    async function runAttempt(transaction: Transaction) {
       await addWrites(transaction);
-    };
+      // A late attempt could overwrite what the user has saved since.
+      if (timeoutError) {
+        throw timeoutError;
+      }
+    }
     runTransaction(firestore, runAttempt, { maxAttempts: MAX_ATTEMPT_COUNT })
       .finally(() => clearTimeout(timer))
       .then(resolve, reject);

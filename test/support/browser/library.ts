@@ -1,4 +1,5 @@
-import { expect, type Page } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
+import { expect, test, type Page } from '@playwright/test';
 
 /** Starts on the Library. The empty Library shows these actions itself; any other, under New. */
 async function chooseNewItem(app: Page, name: 'Import deck' | 'New poll set'): Promise<void> {
@@ -15,9 +16,12 @@ export function openImportScreen(app: Page): Promise<void> {
 
 /** Starts on the Import screen. */
 export async function chooseDeckFile(app: Page, name: string, buffer: Buffer): Promise<void> {
+  // Playwright would send a buffer to the page as base64, which is slow for a large file.
+  const filePath = test.info().outputPath(name);
+  await writeFile(filePath, buffer);
   const fileChooser = app.waitForEvent('filechooser');
   await app.getByRole('button', { name: 'Choose file' }).click();
-  await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+  await (await fileChooser).setFiles(filePath);
 }
 
 /** Starts on the Library and ends on Deck detail, with the deck ready. */

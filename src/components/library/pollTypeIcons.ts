@@ -1,0 +1,10 @@
+import type { PollType } from '@cuelight/domain/pollTypes';
+
+import type { IconName } from '../Icon';
+
+export const POLL_TYPE_ICONS: Record<PollType, IconName> = {
+  multi: 'poll',
+  truefalse: 'check-circle-outline',
+  open: 'message-text-outline',
+  rating: 'star-outline',
+};
