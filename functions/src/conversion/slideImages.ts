@@ -4,8 +4,8 @@ import type { SlideImages } from './conversionTypes';
 
 export const LONG_EDGE_PIXELS = { large: 1920, medium: 960, small: 480 } as const;
 
-// Encoding takes most of a conversion's time. Effort 2 takes a third longer to save a tenth.
-const WEBP_OPTIONS = { quality: 82, effort: 1 };
+// Encoding takes most of a conversion's time. Effort 2 takes 40% longer for 16% smaller files.
+const WEBP_OPTIONS = { quality: 80, effort: 0 };
 
 /** Interleaved 8-bit RGB. */
 export interface Bitmap {
