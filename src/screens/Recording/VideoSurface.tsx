@@ -60,7 +60,7 @@ export function VideoSurface({ videoPath, posterUrl, playback }: VideoSurfacePro
       )}
       {hasFailed && (
         <ColorSchemeProvider scheme="dark">
-          <View role="alert" style={styles.overlay}>
+          <View role="alert" style={[styles.overlay, styles.failure]}>
             <AppText variant="bodyBold" align="center">
               {t(isOnline ? 'player.failed' : 'player.offline')}
             </AppText>
@@ -88,6 +88,7 @@ const createStyles = (palette: Palette) =>
     },
     video: { width: '100%', height: '100%' },
     poster: { position: 'absolute', width: '100%', borderWidth: 0, borderRadius: 0 },
+    failure: { backgroundColor: palettes.dark.surface },
     outline: {
       ...StyleSheet.absoluteFill,
       borderRadius: radius.md,

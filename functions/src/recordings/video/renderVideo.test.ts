@@ -1,4 +1,4 @@
-import { mkdtemp, readFile, rm, stat, truncate, writeFile } from 'node:fs/promises';
+import { appendFile, mkdtemp, readFile, rm, stat, truncate, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { SlideChange } from '@cuelight/domain/recordings';
@@ -152,6 +152,19 @@ describe('renderVideo', () => {
       ]);
     },
   );
+
+  it('keeps a segment that ends in zeros, as a power loss leaves it', async () => {
+    const damaged = await createSegment(1_500, createTimeline(0, 1, 600));
+    await appendFile(damaged.filePath, Buffer.alloc(16_384));
+    const resumed = await createSegment(1_500, createTimeline(1, 0, 600));
+
+    const video = await renderSegments([damaged, resumed]);
+
+    expect(await readColorsAroundBeeps(video.filePath)).toEqual([
+      ['red', 'green'],
+      ['green', 'red'],
+    ]);
+  });
 
   it('omits and counts a killed m4a segment, which has no index', async () => {
     const intact = await createSegment(1_500, createTimeline(0, 1, 600), { format: 'm4a' });
