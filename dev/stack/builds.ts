@@ -9,6 +9,7 @@ import {
   getBuildOptions,
   writePackageManifest,
 } from '../../functions/bundling';
+import { createStoreEnvironment } from '../stores/storeEnvironment';
 import { getFunctionsEnvironment, getSelectionEnvironment } from './environment';
 import { PROJECT_DIRECTORY, type LocalStack } from './localStack';
 
@@ -24,7 +25,11 @@ export async function buildFunctions(stack: LocalStack): Promise<void> {
   await esbuild.build(getFunctionsBuildOptions(stack));
   await writePackageManifest(stack.functionsDirectory);
 
-  const variableLines = Object.entries(getFunctionsEnvironment(stack)).map(
+  const variables = {
+    ...getFunctionsEnvironment(stack),
+    ...createStoreEnvironment(stack.storeUrl),
+  };
+  const variableLines = Object.entries(variables).map(
     ([name, value]) => `${name}=${JSON.stringify(value)}\n`,
   );
   // The emulator asks Secret Manager for any declared secret that `.secret.local` lacks.

@@ -1,3 +1,4 @@
+import { startStoreServer } from '../stores/storeServer';
 import { startVideoProviderServer } from '../videoProviderServer';
 import type { LocalStack } from './localStack';
 import { startMailInbox } from './startMailInbox';
@@ -10,5 +11,7 @@ export async function startStandInServers(stack: LocalStack, supervisor: Supervi
     port: stack.ports.videoProvider,
   });
   supervisor.onStop(() => videoProvider.close().closeAllConnections());
+  const stores = await startStoreServer({ host: stack.host, port: stack.ports.store });
+  supervisor.onStop(() => stores.close().closeAllConnections());
   await startMailInbox(stack, supervisor);
 }

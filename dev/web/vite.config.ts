@@ -21,6 +21,7 @@ function developmentEntriesPlugin(): Plugin {
 const config = createWebBuildConfig({
   firebaseOptions: FIREBASE_OPTIONS,
   mediaUrl: addresses.mediaUrl,
+  operator: { name: 'Cuelight (local stack)', email: 'hello@cuelight.test' },
 });
 
 export default defineConfig({

@@ -1,3 +1,5 @@
+import './runtimeConfiguration';
+
 export * from './api';
 export * from './accounts/triggers';
 export * from './billing/triggers';

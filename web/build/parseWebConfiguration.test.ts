@@ -6,6 +6,8 @@ const VARIABLES = {
   CUELIGHT_FIREBASE_PROJECT_ID: 'project-id',
   CUELIGHT_FIREBASE_APP_ID: 'app-id',
   CUELIGHT_MEDIA_ORIGIN: 'https://media.example/',
+  CUELIGHT_OPERATOR_NAME: 'Example Ltd',
+  CUELIGHT_OPERATOR_EMAIL: 'privacy@example.com',
 };
 
 describe('parseWebConfiguration', () => {
@@ -13,6 +15,7 @@ describe('parseWebConfiguration', () => {
     expect(parseWebConfiguration({ ...VARIABLES, MEDIA_SECRET: 'secret' })).toEqual({
       firebaseOptions: { apiKey: 'api-key', projectId: 'project-id', appId: 'app-id' },
       mediaUrl: 'https://media.example',
+      operator: { name: 'Example Ltd', email: 'privacy@example.com' },
     });
   });
 

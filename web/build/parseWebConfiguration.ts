@@ -10,6 +10,8 @@ const variablesSchema = z.object({
   CUELIGHT_MEDIA_ORIGIN: requiredTextSchema.pipe(
     z.url({ protocol: /^https$/, error: 'must be an https URL' }),
   ),
+  CUELIGHT_OPERATOR_NAME: requiredTextSchema,
+  CUELIGHT_OPERATOR_EMAIL: requiredTextSchema.pipe(z.email('must be an e-mail address')),
 });
 
 /** Reads the production configuration, and throws an error that names each invalid variable. */
@@ -28,5 +30,9 @@ export function parseWebConfiguration(
       appId: result.data.CUELIGHT_FIREBASE_APP_ID,
     },
     mediaUrl: result.data.CUELIGHT_MEDIA_ORIGIN.replace(/\/$/, ''),
+    operator: {
+      name: result.data.CUELIGHT_OPERATOR_NAME,
+      email: result.data.CUELIGHT_OPERATOR_EMAIL,
+    },
   };
 }

@@ -1,3 +1,4 @@
 import type { OperationHandlers } from '../core/implementOperation';
+import { deleteAccount } from './deleteAccount';
 
-export const operations: OperationHandlers = {};
+export const operations: OperationHandlers = { presenter: [deleteAccount] };

@@ -1,3 +1,7 @@
 import type { OperationHandlers } from '../core/implementOperation';
+import { getPurchaseAccountToken } from './purchaseAccounts';
+import { verifyPurchase } from './verifyPurchase';
 
-export const operations: OperationHandlers = {};
+export const operations: OperationHandlers = {
+  presenter: [getPurchaseAccountToken, verifyPurchase],
+};

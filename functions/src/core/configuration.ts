@@ -13,6 +13,19 @@ export function readEnvironment<Shape extends z.ZodRawShape>(shape: Shape) {
   return result.data;
 }
 
+/** Calls every reader, and throws one error that names all the bad variables. */
+export function assertValidConfiguration(readers: (() => unknown)[]): void {
+  const problems = readers.flatMap((readConfiguration) => {
+    try {
+      readConfiguration();
+      return [];
+    } catch (error) {
+      return [error instanceof Error ? error.message : String(error)];
+    }
+  });
+  if (problems.length > 0) throw new Error(problems.join('\n'));
+}
+
 export function getWebUrl(): string {
   return readEnvironment({ WEB_URL: baseUrlSchema }).WEB_URL;
 }

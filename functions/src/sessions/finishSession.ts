@@ -20,7 +20,7 @@ import { closeRun, listOpenRuns, listRuns, updateRuns } from '../polls/runDocume
 import { recountAudience } from './audienceCounts';
 import { getOwnedSession } from './sessionLookup';
 
-async function markSessionEnded(sessionId: string, hasPendingRecording: boolean | null) {
+export async function markSessionEnded(sessionId: string, hasPendingRecording: boolean | null) {
   const firestore = getAdminFirestore();
   const path = getSessionPath(sessionId);
   await firestore.runTransaction(async (transaction) => {

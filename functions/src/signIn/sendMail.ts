@@ -9,11 +9,15 @@ export interface MailContent {
   html: string;
 }
 
-export async function sendMail(recipient: string, content: MailContent): Promise<void> {
-  const { SMTP_URL, MAIL_FROM } = readEnvironment({
+export function getMailConfiguration() {
+  return readEnvironment({
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.string().min(1),
   });
+}
+
+export async function sendMail(recipient: string, content: MailContent): Promise<void> {
+  const { SMTP_URL, MAIL_FROM } = getMailConfiguration();
   const { createTransport } = await import('nodemailer');
   const transport = createTransport({
     url: SMTP_URL,

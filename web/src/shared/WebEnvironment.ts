@@ -4,6 +4,8 @@ import type { FirebaseServices } from '../../../src/services/firebaseServices';
 export interface WebConfiguration {
   firebaseOptions: FirebaseOptions;
   mediaUrl: string;
+  /** Who runs this deployment, as the privacy policy and the terms name them. */
+  operator: { name: string; email: string };
 }
 
 declare global {

@@ -1,0 +1,4 @@
+import { productionEnvironment } from '../shared/productionEnvironment';
+import { startDeleteAccountPage } from './startDeleteAccountPage';
+
+void startDeleteAccountPage(productionEnvironment);

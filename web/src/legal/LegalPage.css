@@ -1,0 +1,24 @@
+.narrow-page:has(.legal-document) {
+  max-width: calc(var(--size-max-content-width) + 2 * var(--space-xxl));
+}
+
+.legal-document {
+  display: grid;
+  gap: var(--space-xxl);
+  font-size: 1rem;
+  line-height: 1.6;
+  hyphens: auto;
+}
+
+.legal-document__introduction {
+  color: var(--color-muted-text);
+  font-size: 1.0625rem;
+}
+
+.legal-document section {
+  display: grid;
+  gap: var(--space-md);
+  justify-items: start;
+  padding-top: var(--space-xxl);
+  border-top: var(--hairline);
+}

@@ -1,0 +1,4 @@
+import { productionEnvironment } from '../shared/productionEnvironment';
+import { startLegalPage } from './startLegalPage';
+
+startLegalPage(productionEnvironment);
