@@ -6,7 +6,7 @@ import type {
   RangeUploadRequest,
   RangeUploadResponse,
 } from '../../../src/services/device/FileSystem';
-import { sendBlob } from './sendBlob';
+import { sendBlob } from '../../../web/src/shared/sendBlob';
 
 function splitPath(path: string) {
   const separatorIndex = path.lastIndexOf('/');

@@ -3,7 +3,6 @@ import type { Clipboard } from '../../../src/services/device/Clipboard';
 import type { EmbeddedVideoPlayerProps } from '../../../src/services/device/EmbeddedVideoPlayer';
 import type { Haptics } from '../../../src/services/device/Haptics';
 import type { MicrophonePermission } from '../../../src/services/device/MicrophonePermission';
-import type { NetworkMonitor } from '../../../src/services/device/NetworkMonitor';
 import type { WakeLock } from '../../../src/services/device/WakeLock';
 import { showNotice } from './showNotice';
 
@@ -19,19 +18,6 @@ export const browserHaptics: Haptics = {
     if ('vibrate' in navigator && navigator.userActivation.hasBeenActive) {
       navigator.vibrate(VIBRATION_DURATION_MS);
     }
-  },
-};
-
-export const browserNetworkMonitor: NetworkMonitor = {
-  isOnline: () => navigator.onLine,
-  subscribe(listener) {
-    const notifyListener = () => listener(navigator.onLine);
-    window.addEventListener('online', notifyListener);
-    window.addEventListener('offline', notifyListener);
-    return () => {
-      window.removeEventListener('online', notifyListener);
-      window.removeEventListener('offline', notifyListener);
-    };
   },
 };
 

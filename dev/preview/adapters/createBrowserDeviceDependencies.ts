@@ -1,4 +1,5 @@
 import type { DeviceDependencies } from '../../../src/dependencies';
+import { browserNetworkMonitor } from '../../../web/src/shared/browserNetworkMonitor';
 import { BrowserAudioRecorder } from './BrowserAudioRecorder';
 import { BrowserChartImageCapture } from './BrowserChartImageCapture';
 import { BrowserDocumentPicker } from './BrowserDocumentPicker';
@@ -6,7 +7,6 @@ import {
   browserClipboard,
   browserHaptics,
   browserMicrophonePermission,
-  browserNetworkMonitor,
   browserWakeLock,
   IframeVideoPlayer,
 } from './browserFeatures';

@@ -1,25 +1,9 @@
-import { REACTION_KINDS, type ReactionKind } from '@cuelight/domain/reactions';
-import {
-  mdiHeart,
-  mdiHeartOutline,
-  mdiHelpCircle,
-  mdiHelpCircleOutline,
-  mdiLightbulbOn,
-  mdiLightbulbOnOutline,
-  mdiThumbUp,
-  mdiThumbUpOutline,
-} from '@mdi/js';
+import { REACTION_KINDS } from '@cuelight/domain/reactions';
 import { IconButton } from '../../shared/components/Button';
+import { REACTION_ICON_PATHS } from '../../shared/reactionIcons';
 import { useLiveSession } from '../live/LiveSessionContext';
 import { getReactionKey } from '../participant/outboxEntries';
 import { t } from '../translations';
-
-const ICON_PATHS: Record<ReactionKind, { outline: string; filled: string }> = {
-  like: { outline: mdiThumbUpOutline, filled: mdiThumbUp },
-  love: { outline: mdiHeartOutline, filled: mdiHeart },
-  insight: { outline: mdiLightbulbOnOutline, filled: mdiLightbulbOn },
-  confused: { outline: mdiHelpCircleOutline, filled: mdiHelpCircle },
-};
 
 export function ReactionButtons({ slideIndex }: { slideIndex: number }) {
   const { reactions } = useLiveSession().participant;
@@ -32,7 +16,7 @@ export function ReactionButtons({ slideIndex }: { slideIndex: number }) {
           <IconButton
             key={kind}
             label={t(`reactions.${kind}`)}
-            iconPath={ICON_PATHS[kind][isSent ? 'filled' : 'outline']}
+            iconPath={REACTION_ICON_PATHS[kind][isSent ? 'filled' : 'outline']}
             isPressed={isSent}
             onClick={() => reactions.add(key, { status: 'pending', slideIndex, kind })}
           />

@@ -65,6 +65,8 @@ export interface IconButtonProps {
   disabled?: boolean;
   /** Makes it a toggle button. */
   isPressed?: boolean;
+  /** Shows a spinner in place of the icon. */
+  isBusy?: boolean;
   onClick?: () => void;
 }
 
@@ -80,7 +82,7 @@ export function IconButton(props: IconButtonProps) {
       disabled={props.disabled}
       onClick={() => props.onClick?.()}
     >
-      <Icon path={props.iconPath} />
+      {props.isBusy ? <Spinner /> : <Icon path={props.iconPath} />}
     </button>
   );
 }

@@ -1,0 +1,4 @@
+import { startPresenterPage } from '../../web/src/presenter/startPresenterPage';
+import { emulatorEnvironment } from './emulatorEnvironment';
+
+void startPresenterPage(emulatorEnvironment);

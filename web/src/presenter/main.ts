@@ -1,0 +1,4 @@
+import { productionEnvironment } from '../shared/productionEnvironment';
+import { startPresenterPage } from './startPresenterPage';
+
+void startPresenterPage(productionEnvironment);

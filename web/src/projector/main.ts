@@ -1,0 +1,4 @@
+import { productionEnvironment } from '../shared/productionEnvironment';
+import { startProjectorPage } from './startProjectorPage';
+
+void startProjectorPage(productionEnvironment);
