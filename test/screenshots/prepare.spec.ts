@@ -4,7 +4,7 @@ import { SAMPLE_VIDEO_PATH, PRIVATE_YOUTUBE_ID } from '../../dev/videoProviderSe
 import { captureScene } from '../support/browser/captureScene';
 import { expect, test } from '../support/browser/fixtures';
 import { chooseDeckFile, openImportScreen, openLibraryItem } from '../support/browser/library';
-import { cutNetwork } from '../support/browser/network';
+import { cutNetwork, stallNetwork } from '../support/browser/network';
 import { fillPollEditor } from '../support/browser/pollEditor';
 import { createReadyDeck } from '../support/decks';
 import {
@@ -61,6 +61,20 @@ test('Library', async ({ openApp }) => {
   await clickButton(app, 'Search library');
   await app.getByPlaceholder('Search library').fill('quantum');
   await captureWhenVisible(app, 'Nothing found', 'library-no-match');
+});
+
+test('loading and unreachable', async ({ openApp }) => {
+  const presenter = await createPresenter();
+  await createPoll(presenter, await createPollSet(presenter, 'Team retro'));
+  const app = await openApp(presenter);
+  await expect(app.getByText('Poll set · 1 poll')).toBeVisible();
+
+  await stallNetwork(app);
+  await openLibraryItem(app, 'Team retro');
+  await expect(app.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScene(app, 'poll-set-loading');
+  await cutNetwork(app);
+  await captureWhenVisible(app, 'No connection', 'poll-set-unreachable');
 });
 
 test('Import', async ({ openApp }) => {

@@ -4,6 +4,7 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
 import { createFakeDeviceDependencies } from '../../../dev/fakes/createFakeDeviceDependencies';
+import { waitUntil } from '../../../dev/waitUntil';
 import { putMediaFile } from '../../../functions/src/media/mediaClient';
 import { createPdfDeck } from '../../../test/support/conversionFixtures';
 import { createReadyDeck } from '../../../test/support/decks';
@@ -41,12 +42,13 @@ async function createPermanentLink(deckId: string): Promise<string> {
   return `${testStack.webUrl}/p/${(await getPollSet(deckId)).permanentLinkSlug}`;
 }
 
+const getThumbnailImages = () =>
+  screen.getAllByTestId('slide-thumbnail').map((frame) => within(frame).UNSAFE_getByType(Image));
+
 test('fits each page whole inside its thumbnail', async () => {
   await renderDeck();
 
-  const resizeModes = screen
-    .getAllByTestId('slide-thumbnail')
-    .map((thumbnail) => within(thumbnail).UNSAFE_getByType(Image).props.resizeMode);
+  const resizeModes = getThumbnailImages().map((image) => image.props.resizeMode);
 
   expect(resizeModes).toEqual(['contain', 'contain', 'contain']);
 });
@@ -92,6 +94,16 @@ test('renders only the first thumbnails of 300 slides', async () => {
   await screen.findByRole('button', { name: 'Slide 4' });
   expect(screen.getByText(/^300 slides/)).toBeOnTheScreen();
   expect(screen.getAllByTestId('slide-thumbnail').length).toBeLessThan(60);
+});
+
+test('shows the slides saved on the device while offline', async () => {
+  const { presenter, deck, device } = await renderDeck();
+  const savedPath = `/documents/accounts/${presenter.uid}/slides/${deck.revisionId}/2.webp`;
+  await waitUntil(() => device.fileSystem.hasPath(savedPath));
+
+  device.networkMonitor.setOnline(false);
+
+  await waitFor(() => expect(getThumbnailImages()[2].props.source.uri).toBe(`file://${savedPath}`));
 });
 
 test('a failed deck names the reason and can be deleted', async () => {

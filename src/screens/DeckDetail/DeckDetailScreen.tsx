@@ -8,6 +8,7 @@ import { DeleteDialog } from '../../components/library/DeleteDialog';
 import { MissingContent } from '../../components/library/MissingContent';
 import { PermanentLinkSheet } from '../../components/library/PermanentLinkSheet';
 import { RenameDialog } from '../../components/library/RenameDialog';
+import { SlidePickerSheet } from '../../components/library/SlidePickerSheet';
 import { StartSessionButton } from '../../components/live/StartSessionButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
@@ -27,6 +28,7 @@ export function DeckDetailScreen({ navigation, route }: AppScreenProps<'DeckDeta
   const { data: deck, error, retry } = useDeck(deckId);
   const polls = usePolls(deck ? deckId : null).data ?? [];
   const menu = useModal();
+  const slidePicker = useModal();
   const linkSheet = useModal();
   const renameDialog = useModal<LibraryItem>();
   const deleteDialog = useModal<LibraryItem>();
@@ -74,6 +76,7 @@ export function DeckDetailScreen({ navigation, route }: AppScreenProps<'DeckDeta
               <DeckOverview
                 deck={deck}
                 polls={polls}
+                onAddPoll={() => slidePicker.open()}
                 onChooseFile={replaceFile}
                 onCancelImport={() => cancelImportDialog.open(deck)}
                 onDelete={() => deleteDialog.open(deck)}
@@ -104,6 +107,17 @@ export function DeckDetailScreen({ navigation, route }: AppScreenProps<'DeckDeta
                 onPress: () => renameDialog.open(deck),
               },
             ]}
+          />
+          <SlidePickerSheet
+            isVisible={slidePicker.isVisible}
+            deck={deck}
+            onClose={slidePicker.close}
+            onSelect={(slideIndex) =>
+              navigation.navigate('PollEditor', {
+                pollSetId: deck.id,
+                afterSlideIndex: slideIndex ?? undefined,
+              })
+            }
           />
           <PermanentLinkSheet
             isVisible={linkSheet.isVisible}

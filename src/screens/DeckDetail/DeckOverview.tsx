@@ -7,10 +7,8 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
 import { DetailHeading } from '../../components/library/DetailHeading';
-import { SlidePickerSheet } from '../../components/library/SlidePickerSheet';
 import { useDeckUpload } from '../../hooks/useDeckUpload';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useModal } from '../../hooks/useModal';
 import { useAppNavigation } from '../../navigation/routes';
 import { space } from '../../styles/designTokens';
 import { ConversionCard } from './ConversionCard';
@@ -30,13 +28,17 @@ interface ImportStatusProps {
   onDelete: () => void;
 }
 
+interface DeckOverviewProps extends ImportStatusProps {
+  polls: readonly Poll[];
+  onAddPoll: () => void;
+}
+
 /** Everything above the slides: the title, the import's state, notices and shortcuts. */
-export function DeckOverview({ polls, ...statusProps }: ImportStatusProps & { polls: Poll[] }) {
+export function DeckOverview({ polls, onAddPoll, ...statusProps }: DeckOverviewProps) {
   const { deck } = statusProps;
   const { t } = useTranslation('prepare');
   const { formatFileSize } = useFormatters();
   const navigation = useAppNavigation();
-  const slidePicker = useModal();
   const isReady = deck.status === 'ready';
   const detachedPollCount = polls.filter((poll) => poll.afterSlideIndex === null).length;
 
@@ -59,7 +61,7 @@ export function DeckOverview({ polls, ...statusProps }: ImportStatusProps & { po
               size="small"
               icon="plus"
               label={t('deck.addPollAfterSlide')}
-              onPress={() => slidePicker.open()}
+              onPress={onAddPoll}
             />
             <Button
               variant="outline"
@@ -93,17 +95,6 @@ export function DeckOverview({ polls, ...statusProps }: ImportStatusProps & { po
           />
         )}
       </View>
-      <SlidePickerSheet
-        isVisible={slidePicker.isVisible}
-        deck={deck}
-        onClose={slidePicker.close}
-        onSelect={(slideIndex) =>
-          navigation.navigate('PollEditor', {
-            pollSetId: deck.id,
-            afterSlideIndex: slideIndex ?? undefined,
-          })
-        }
-      />
     </>
   );
 }

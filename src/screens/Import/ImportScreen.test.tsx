@@ -58,6 +58,14 @@ test('a fourth deck on the Free plan gets the upgrade prompt, and no upload star
   expect(await countDecks(account)).toBe(3);
 });
 
+test('the upgrade prompt leads to the paywall', async () => {
+  await renderImport({ deckCount: 3 });
+
+  await pressControl('Upgrade to Pro');
+
+  expect(await screen.findByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
+});
+
 test('a file over the Free limit gets the upgrade prompt, and no upload starts', async () => {
   const { account, chooseFile, fakeMediaStore } = await renderImport();
 

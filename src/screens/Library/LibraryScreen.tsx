@@ -34,6 +34,7 @@ export function LibraryScreen({ navigation }: TabScreenProps<'Library'>) {
   const deleteDialog = useModal<LibraryItem>();
   const newPollSetDialog = useModal<PollSet | null>();
   const hasItems = !!items?.length;
+  const isSearching = hasItems && searchText !== null;
 
   const importDeck = () => navigation.navigate('Import');
   const createPollSet = () => newPollSetDialog.open(null);
@@ -99,52 +100,51 @@ export function LibraryScreen({ navigation }: TabScreenProps<'Library'>) {
     );
   }
 
-  const header =
-    hasItems && searchText !== null ? (
-      <View style={styles.searchBar}>
-        <View style={styles.searchField}>
-          <SearchField
-            label={t('library.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-            autoFocus
-          />
-        </View>
-        <Button
-          variant="text"
-          size="small"
-          label={t('common:cancel')}
-          onPress={() => setSearchText(null)}
+  const header = isSearching ? (
+    <View style={styles.searchBar}>
+      <View style={styles.searchField}>
+        <SearchField
+          label={t('library.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+          autoFocus
         />
       </View>
-    ) : (
-      <ScreenHeader
-        variant="large"
-        title={t('common:tabs.Library')}
-        actions={
-          hasItems && (
-            <>
-              <IconButton
-                icon="magnify"
-                label={t('library.search')}
-                onPress={() => setSearchText('')}
-              />
-              <Button
-                size="small"
-                icon="plus"
-                label={t('library.new')}
-                onPress={() => newItemSheet.open()}
-              />
-            </>
-          )
-        }
+      <Button
+        variant="text"
+        size="small"
+        label={t('common:cancel')}
+        onPress={() => setSearchText(null)}
       />
-    );
+    </View>
+  ) : (
+    <ScreenHeader
+      variant="large"
+      title={t('common:tabs.Library')}
+      actions={
+        hasItems && (
+          <>
+            <IconButton
+              icon="magnify"
+              label={t('library.search')}
+              onPress={() => setSearchText('')}
+            />
+            <Button
+              size="small"
+              icon="plus"
+              label={t('library.new')}
+              onPress={() => newItemSheet.open()}
+            />
+          </>
+        )
+      }
+    />
+  );
 
   return (
     <Screen header={header} testID="library-screen">
       {items && <OfflineBanner />}
-      {searchText === null && (
+      {!isSearching && (
         <ScrollView alwaysBounceVertical={false} style={styles.liveSessions}>
           <LiveSessionCards />
         </ScrollView>
