@@ -37,6 +37,7 @@ export type AppStackParamList = {
 
   LiveSession: { sessionId: string };
   Summary: { sessionId: string };
+  SessionLeads: { sessionId: string };
 
   Recording: { recordingId: string };
   RecordingList: { deckId: string };

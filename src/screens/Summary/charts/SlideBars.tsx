@@ -1,0 +1,42 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import type { Palette } from '../../../styles/designTokens';
+import { useThemedStyles } from '../../../styles/useThemedStyles';
+
+const CHART_HEIGHT = 72;
+const MIN_BAR_HEIGHT = 3;
+
+interface SlideBarsProps {
+  values: readonly number[];
+  selectedIndex: number;
+  onSelect: (index: number) => void;
+}
+
+/** Bars can be narrower than a finger, so screen readers and precise steps use `SlideDetails`. */
+export function SlideBars({ values, selectedIndex, onSelect }: SlideBarsProps) {
+  const styles = useThemedStyles(createStyles);
+  const maxValue = Math.max(1, ...values);
+  return (
+    <View aria-hidden style={styles.bars}>
+      {values.map((value, index) => (
+        <Pressable key={index} tabIndex={-1} onPress={() => onSelect(index)} style={styles.column}>
+          <View
+            style={[
+              styles.bar,
+              index === selectedIndex && styles.selectedBar,
+              { height: Math.max(MIN_BAR_HEIGHT, (value / maxValue) * CHART_HEIGHT) },
+            ]}
+          />
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    bars: { flexDirection: 'row', height: CHART_HEIGHT },
+    column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+    bar: { width: '80%', maxWidth: 40, borderRadius: 3, backgroundColor: palette.mutedBar },
+    selectedBar: { minWidth: 3, backgroundColor: palette.accent },
+  });
