@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationDialog } from '../../components/ConfirmationDialog';
+import { PausedRecordingBanner } from '../../components/recording/PausedRecordingBanner';
 import { useDependencies } from '../../contexts/DependenciesProvider';
 import { useStopRecording } from '../../hooks/useRecorder';
 import { callOperation } from '../../services/callOperation';
@@ -38,14 +39,15 @@ export function useEndSession(sessionId: string) {
 }
 
 interface EndSessionDialogProps {
-  mode: Session['mode'];
+  session: Session;
   ending: ReturnType<typeof useEndSession>;
   /** Called once the dialog has gone, so that it can navigate. */
   onEnded: () => void;
 }
 
-export function EndSessionDialog({ mode, ending, onEnded }: EndSessionDialogProps) {
+export function EndSessionDialog({ session, ending, onEnded }: EndSessionDialogProps) {
   const { t } = useTranslation('remote');
+  const { mode } = session;
   const { mutation } = ending;
   return (
     <ConfirmationDialog
@@ -60,6 +62,8 @@ export function EndSessionDialog({ mode, ending, onEnded }: EndSessionDialogProp
       onConfirm={() => mutation.mutate()}
       onClose={ending.closeDialog}
       onHidden={mutation.isSuccess ? onEnded : undefined}
-    />
+    >
+      {mutation.isError && <PausedRecordingBanner sessionId={session.id} />}
+    </ConfirmationDialog>
   );
 }

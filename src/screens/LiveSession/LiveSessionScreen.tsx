@@ -68,7 +68,7 @@ function LiveSession({ sessionId }: { sessionId: string }) {
         isReconnecting={connectionStatus === 'reconnecting'}
         onEndPress={ending.openDialog}
       />
-      <EndSessionDialog mode={session.mode} ending={ending} onEnded={openSummary} />
+      <EndSessionDialog session={session} ending={ending} onEnded={openSummary} />
     </>
   );
 }

@@ -28,10 +28,10 @@ export function RunResults({ sessionId, runId, audienceKind, children }: RunResu
   const metrics = useAudienceMetrics(sessionId);
 
   function describeResponses(responseCount: number): string {
-    if (!audienceKind || !metrics) {
+    const audienceCount = audienceKind === 'joined' ? metrics?.joinedCount : metrics?.audienceCount;
+    if (!audienceKind || !audienceCount) {
       return t('polls.answerCount', { count: responseCount });
     }
-    const audienceCount = audienceKind === 'joined' ? metrics.joinedCount : metrics.audienceCount;
     // People who answered and left are no longer counted as connected.
     return t('polls.answeredOf', { responseCount, total: Math.max(audienceCount, responseCount) });
   }
