@@ -27,14 +27,13 @@
 .projector__controls {
   position: absolute;
   z-index: 2;
-  top: var(--space-md);
-  left: 50%;
+  right: var(--space-md);
+  bottom: var(--space-md);
   display: flex;
   border: var(--hairline);
   border-radius: var(--radius-pill);
   background: var(--color-raised-surface);
   transition: opacity var(--duration-transition);
-  translate: -50%;
 }
 
 .projector[data-idle='true'] .projector__controls:not(:has(:focus-visible)) {

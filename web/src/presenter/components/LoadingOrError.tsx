@@ -1,5 +1,5 @@
-import { mdiAlertCircleOutline } from '@mdi/js';
-import { getFailureCode } from '../../../../src/services/errorCodes';
+import { mdiAlertCircleOutline, mdiWifiOff } from '@mdi/js';
+import { isNetworkError } from '../../../../src/services/errorCodes';
 import { Button } from '../../shared/components/Button';
 import { LoadingSkeleton, StatusMessage } from '../../shared/components/StatusMessage';
 import { getErrorMessage } from '../../shared/errorMessages';
@@ -9,20 +9,31 @@ import { t } from '../translations';
 interface LoadingOrErrorProps {
   /** null while loading. */
   error: unknown;
+  /** For a request. A listener has none: it continues by itself once the network is back. */
   onRetry?: () => void;
 }
 
 /** Stands in for data that has not arrived. */
-export function LoadingOrError({ error, onRetry = () => location.reload() }: LoadingOrErrorProps) {
+export function LoadingOrError({ error, onRetry }: LoadingOrErrorProps) {
   if (error === null) return <LoadingSkeleton />;
+  if (isNetworkError(error) && !onRetry) {
+    return (
+      <StatusMessage
+        tone="warning"
+        iconPath={mdiWifiOff}
+        title={t('loadFailed')}
+        description={t('loadsWhenOnline')}
+      />
+    );
+  }
   return (
     <StatusMessage
-      tone={getFailureCode(error) === 'unavailable' ? 'warning' : 'danger'}
+      tone="danger"
       iconPath={mdiAlertCircleOutline}
       title={t('loadFailed')}
       description={getErrorMessage(error)}
     >
-      <Button variant="secondary" onClick={onRetry}>
+      <Button variant="secondary" onClick={onRetry ?? (() => location.reload())}>
         {tCommon('retry')}
       </Button>
     </StatusMessage>

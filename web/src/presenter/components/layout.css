@@ -184,7 +184,11 @@ a.list-row__title:hover {
   .page-header {
     flex-wrap: wrap;
     justify-content: space-between;
-    padding: var(--space-xs) var(--space-xs) 0 var(--space-lg);
+    padding: var(--space-xs) var(--space-xs) 0;
+  }
+
+  .page-header .wordmark {
+    margin-inline-start: var(--space-md);
   }
 
   .page-header nav {

@@ -49,6 +49,7 @@
   display: grid;
   justify-items: start;
   gap: var(--space-xs);
+  margin-bottom: var(--space-xs);
 }
 
 @media (max-width: 640px) {

@@ -34,7 +34,7 @@
   display: grid;
   place-items: center;
   padding: var(--space-lg);
-  background: rgb(0 0 0 / 85%);
+  background: rgb(0 0 0 / 92%);
   color: var(--color-text);
   font: var(--font-heading);
   text-align: center;

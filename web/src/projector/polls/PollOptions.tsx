@@ -1,5 +1,5 @@
 import type { PublicRun } from '@cuelight/domain/pollRuns';
-import { mdiCellphoneText, mdiCheckCircle, mdiStar } from '@mdi/js';
+import { mdiCellphoneText, mdiCheckCircle, mdiStarOutline } from '@mdi/js';
 import { Icon } from '../../shared/components/Icon';
 import { tCommon } from '../../shared/localization';
 import { getOptionLabels } from '../../shared/pollResults/optionLabels';
@@ -42,7 +42,7 @@ export function PollOptions({ run }: { run: PublicRun }) {
         <p class="poll-prompt">
           <span class="poll-prompt__stars">
             {run.options.map((option) => (
-              <Icon key={option} path={mdiStar} size="3em" />
+              <Icon key={option} path={mdiStarOutline} size="3em" />
             ))}
           </span>
           {isOpen ? t('poll.rate', { maxRating: run.options.length }) : t('poll.thanks')}

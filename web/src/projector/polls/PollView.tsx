@@ -4,14 +4,13 @@ import { mdiAccountMultiple } from '@mdi/js';
 import type { ComponentChildren } from 'preact';
 import { Icon } from '../../shared/components/Icon';
 import { useDocumentSnapshot } from '../../shared/hooks/useSnapshots';
-import { tCommon } from '../../shared/localization';
 import { describeResponseCount } from '../../shared/pollResults/describeResponseCount';
-import { Leaderboard } from '../../shared/pollResults/Leaderboard';
 import { PollResultsView } from '../../shared/pollResults/PollResultsView';
 import { RunStatus } from '../../shared/pollResults/RunStatus';
 import { JoinLine, JoinPanel } from '../session/JoinInstructions';
 import { useProjectedSession } from '../session/ProjectorContext';
 import { useFittedFontSize } from '../useFittedFontSize';
+import { LeaderboardPanel } from './LeaderboardPanel';
 import { PollOptions } from './PollOptions';
 import './polls.css';
 
@@ -32,7 +31,8 @@ export function PollView({ run, children }: PollViewProps) {
   const { firestore, session, metrics } = projected;
   const resultsPath = getSessionDocumentPath(session.id, 'projectorResults', run.id);
   const { data } = useDocumentSnapshot(firestore, resultsPath, projectorResultsSchema);
-  const results = run.areResultsShown ? data?.results : null;
+  const isAwaitingFirstText = run.type === 'open' && data?.responseCount === 0;
+  const results = run.areResultsShown && !isAwaitingFirstText ? data?.results : null;
   const contentRef = useFittedFontSize<HTMLDivElement>(JSON.stringify([run, results?.counts]));
 
   const leaders = run.correctChoices ? session.leaderboard.slice(0, LEADERBOARD_SIZE) : [];
@@ -75,12 +75,7 @@ export function PollView({ run, children }: PollViewProps) {
         </div>
       </div>
       {hasJoinPanel && <JoinPanel />}
-      {leaders.length > 0 && (
-        <aside class="side-panel leaderboard-panel">
-          <h2>{tCommon('poll.leaderboard')}</h2>
-          <Leaderboard entries={leaders} />
-        </aside>
-      )}
+      {leaders.length > 0 && <LeaderboardPanel entries={leaders} />}
     </div>
   );
 }

@@ -169,9 +169,7 @@
 }
 
 .leaderboard-panel {
-  justify-content: start;
   width: 22em;
-  overflow: hidden;
 }
 
 .leaderboard-panel h2 {

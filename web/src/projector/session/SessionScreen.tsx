@@ -27,7 +27,7 @@ function getAnnouncement(session: Session): string {
   return getShownRun(session)?.question ?? slideLabel;
 }
 
-/** The slides on which the QR code shows: the first, until someone at the projector chooses. */
+/** The QR code shows beside the first slide only, unless someone at the projector has chosen. */
 function useQrCodeToggle(session: Session) {
   const [choice, setChoice] = useState<boolean | null>(null);
   const isShown = choice ?? session.currentSlide === 0;

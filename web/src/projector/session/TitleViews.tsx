@@ -66,7 +66,7 @@ export function EndedView({ onUnpair }: { onUnpair: () => void }) {
       title={session.mode === 'survey' ? t('ended.survey') : tCommon('errors.sessionEnded')}
       message={t('ended.message')}
       footer={
-        <Button variant="secondary" onClick={onUnpair}>
+        <Button variant="tinted" onClick={onUnpair}>
           {t('ended.pairAgain')}
         </Button>
       }
