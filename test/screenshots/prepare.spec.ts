@@ -63,19 +63,30 @@ test('Library', async ({ openApp }) => {
   await captureWhenVisible(app, 'Nothing found', 'library-no-match');
 });
 
-test('loading and unreachable', async ({ openApp }) => {
-  const presenter = await createPresenter();
-  await createPoll(presenter, await createPollSet(presenter, 'Team retro'));
-  const app = await openApp(presenter);
-  await expect(app.getByText('Poll set · 1 poll')).toBeVisible();
+for (const { sceneName, breakNetwork, getPlaceholder } of [
+  {
+    sceneName: 'poll-set-loading',
+    breakNetwork: stallNetwork,
+    getPlaceholder: (app: Page) => app.getByRole('progressbar', { name: 'Loading' }),
+  },
+  {
+    sceneName: 'poll-set-unreachable',
+    breakNetwork: cutNetwork,
+    getPlaceholder: (app: Page) => app.getByText('No connection'),
+  },
+]) {
+  test(sceneName, async ({ openApp }) => {
+    const presenter = await createPresenter();
+    await createPoll(presenter, await createPollSet(presenter, 'Team retro'));
+    const app = await openApp(presenter);
+    await expect(app.getByText('Poll set · 1 poll')).toBeVisible();
 
-  await stallNetwork(app);
-  await openLibraryItem(app, 'Team retro');
-  await expect(app.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await captureScene(app, 'poll-set-loading');
-  await cutNetwork(app);
-  await captureWhenVisible(app, 'No connection', 'poll-set-unreachable');
-});
+    await breakNetwork(app);
+    await openLibraryItem(app, 'Team retro');
+    await expect(getPlaceholder(app)).toBeVisible();
+    await captureScene(app, sceneName);
+  });
+}
 
 test('Import', async ({ openApp }) => {
   const presenter = await createPresenter();

@@ -18,5 +18,5 @@ export function DetailHeading({ title, facts }: { title: string; facts: readonly
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  heading: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -4,7 +4,7 @@ import type { IconName } from '../Icon';
 
 export const POLL_TYPE_ICONS: Record<PollType, IconName> = {
   multi: 'poll',
-  truefalse: 'check-circle-outline',
+  truefalse: 'circle-half-full',
   open: 'message-text-outline',
   rating: 'star-outline',
 };
