@@ -19,6 +19,7 @@ export const conversionNoticeSchema = z.enum([
   'animationsFlattened',
   'embeddedVideosFlattened',
   'lowResolutionSlides',
+  'videoLinksDropped',
 ]);
 export type ConversionNotice = z.infer<typeof conversionNoticeSchema>;
 

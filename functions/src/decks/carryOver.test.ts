@@ -1,7 +1,7 @@
 import type { Slide } from '@cuelight/domain/decks';
 import type { Poll } from '@cuelight/domain/polls';
 import { describe, expect, it } from 'vitest';
-import { getCarriedSlideEdits, getMovedPollPositions } from './carryOver';
+import { getCarriedSlideEdits, getMovedPollPositions, hasDroppedVideos } from './carryOver';
 
 const createVideo = (title: string) => ({ url: 'https://vimeo.com/1', title, thumbnailUrl: null });
 
@@ -53,6 +53,23 @@ describe('getCarriedSlideEdits', () => {
     const slides = [createSlide(0, { speakerNotes: 'Welcome' })];
 
     expect(getCarriedSlideEdits(slides, { pageCount: 3, sourceType: 'pptx' }).size).toBe(0);
+  });
+});
+
+describe('hasDroppedVideos', () => {
+  const createVideoSlides = (indexes: number[]) =>
+    indexes.map((index) => createSlide(index, { video: createVideo('Demo') }));
+
+  it('is true when two videos are past the end', () => {
+    expect(hasDroppedVideos(createVideoSlides([5, 8]), 3)).toBe(true);
+  });
+
+  it('is true when a video is past the end and the last slide has its own', () => {
+    expect(hasDroppedVideos(createVideoSlides([2, 8]), 3)).toBe(true);
+  });
+
+  it('is false when one video moves to a last slide that has none', () => {
+    expect(hasDroppedVideos([...createVideoSlides([1, 8]), createSlide(2, {})], 3)).toBe(false);
   });
 });
 

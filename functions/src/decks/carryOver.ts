@@ -29,6 +29,17 @@ export function getCarriedSlideEdits(
   return editsByIndex;
 }
 
+/** True if several videos compete for the new last slide, which keeps only one. */
+export function hasDroppedVideos(
+  previousSlides: Pick<Slide, 'index' | 'video'>[],
+  pageCount: number,
+): boolean {
+  const lastIndex = pageCount - 1;
+  return (
+    previousSlides.filter(({ index, video }) => video !== null && index >= lastIndex).length > 1
+  );
+}
+
 /** The new positions of polls past the new end: after the last slide's own polls, in order. */
 export function getMovedPollPositions(polls: Poll[], pageCount: number): PollPosition[] {
   const lastIndex = pageCount - 1;

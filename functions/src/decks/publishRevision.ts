@@ -1,5 +1,5 @@
 import { readFile, rm } from 'node:fs/promises';
-import { deckSchema, slideSchema, type Slide } from '@cuelight/domain/decks';
+import { deckSchema, slideSchema, type ConversionNotice, type Slide } from '@cuelight/domain/decks';
 import { getDeckPath, getPollsPath, getSlidesPath } from '@cuelight/domain/firestorePaths';
 import {
   IMAGE_TOKEN_LENGTH,
@@ -15,7 +15,7 @@ import type { ConvertedSlide, DeckSummary } from '../conversion/conversionTypes'
 import { getDocument, queryDocuments } from '../core/documents';
 import { getAdminFirestore } from '../core/firebaseAdmin';
 import { putMediaFile } from '../media/mediaClient';
-import { getCarriedSlideEdits, getMovedPollPositions } from './carryOver';
+import { getCarriedSlideEdits, getMovedPollPositions, hasDroppedVideos } from './carryOver';
 import {
   deleteJob,
   findJob,
@@ -81,7 +81,7 @@ export async function publishSlide(job: ConversionJob, slide: ConvertedSlide): P
 /** Makes the converted revision the deck's current one, unless the job was deleted meanwhile. */
 export function activateRevision(job: ConversionJob, summary: DeckSummary): Promise<void> {
   const firestore = getAdminFirestore();
-  const { sourceType, pageCount, notices } = summary;
+  const { sourceType, pageCount } = summary;
   return firestore.runTransaction(async (transaction) => {
     if ((await findJob(job.id, transaction)) === null) return;
     const deck = await getDocument(deckSchema, getDeckPath(job.deckId), transaction);
@@ -103,6 +103,8 @@ export function activateRevision(job: ConversionJob, summary: DeckSummary): Prom
     for (const { id, ...position } of getMovedPollPositions(polls, pageCount)) {
       transaction.update(pollCollection.doc(id), position);
     }
+    const notices: ConversionNotice[] = [...summary.notices];
+    if (hasDroppedVideos(previousSlides, pageCount)) notices.push('videoLinksDropped');
     transaction.update(getDeckReference(job), {
       status: 'ready',
       error: null,

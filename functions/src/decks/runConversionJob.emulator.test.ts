@@ -111,6 +111,21 @@ describe('replacing a file', () => {
     expect((await getSlides(job)).map((slide) => slide.video)).toEqual([video, null, video]);
   });
 
+  it('adds a notice when the new last slide cannot hold every video', async () => {
+    const account = await createAccount();
+    const { deckId, revisionId } = await createReadyDeck(account, { pageCount: 3 });
+    const video = { url: 'https://vimeo.com/1', title: 'Demo', thumbnailUrl: null };
+    for (const index of [1, 2]) {
+      await getAdminFirestore()
+        .doc(`${getSlidesPath(deckId, revisionId)}/${index}`)
+        .update({ video });
+    }
+
+    await runClaimedJob(await createPdfJob(account, 1, deckId));
+
+    expect(await getDeck(deckId)).toMatchObject({ notices: ['videoLinksDropped'] });
+  });
+
   it('deletes the previous slides and images', async () => {
     const account = await createAccount();
     const deck = await createReadyDeck(account);

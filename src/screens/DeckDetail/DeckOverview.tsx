@@ -19,7 +19,9 @@ const NOTICE_ICONS: Record<ConversionNotice, IconName> = {
   animationsFlattened: 'animation-outline',
   embeddedVideosFlattened: 'video-off-outline',
   lowResolutionSlides: 'image-size-select-small',
+  videoLinksDropped: 'link-off',
 };
+const WARNING_NOTICES: ConversionNotice[] = ['lowResolutionSlides', 'videoLinksDropped'];
 
 interface ImportStatusProps {
   deck: Deck;
@@ -77,7 +79,7 @@ export function DeckOverview({ polls, onAddPoll, ...statusProps }: DeckOverviewP
           <Banner
             key={notice}
             isRounded
-            tone={notice === 'lowResolutionSlides' ? 'warning' : 'neutral'}
+            tone={WARNING_NOTICES.includes(notice) ? 'warning' : 'neutral'}
             icon={NOTICE_ICONS[notice]}
             message={t(`notice.${notice}`)}
           />
