@@ -2,7 +2,7 @@ import { OperationError } from '@cuelight/domain/errors';
 import { getUserPath } from '@cuelight/domain/firestorePaths';
 import { ensureUserProfileOperation } from '@cuelight/domain/operations/signIn';
 import { FieldValue } from 'firebase-admin/firestore';
-import { FIRESTORE_STATUS, hasFirestoreStatus } from '../core/documents';
+import { ignoreAlreadyExists } from '../core/documents';
 import { getAdminFirestore } from '../core/firebaseAdmin';
 import { implementOperation } from '../core/implementOperation';
 import { findAuthUser } from './authUsers';
@@ -15,19 +15,16 @@ export const ensureUserProfile = implementOperation(
     if (!user || user.disabled) {
       throw new OperationError('unauthenticated', `uid ${uid} is deleted or disabled`);
     }
-    try {
-      await getAdminFirestore().doc(getUserPath(uid)).create({
+    await getAdminFirestore()
+      .doc(getUserPath(uid))
+      .create({
         email,
         displayName: '',
         plan: 'free',
         planExpiresAt: null,
         createdAt: FieldValue.serverTimestamp(),
-      });
-    } catch (error) {
-      if (!hasFirestoreStatus(error, FIRESTORE_STATUS.alreadyExists)) {
-        throw error;
-      }
-    }
+      })
+      .catch(ignoreAlreadyExists);
     return {};
   },
 );
