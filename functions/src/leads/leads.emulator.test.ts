@@ -43,6 +43,14 @@ it('updates the same lead on a repeat', async () => {
   expect(await listLeads(presenter)).toMatchObject([LEAD]);
 });
 
+it('keeps both leads when a second person uses the same device', async () => {
+  const { presenter, session } = await startLiveSession();
+  const visitor = await createVisitor(session);
+  await submitLead(visitor, LEAD);
+  await submitLead(visitor, { name: 'Other', email: 'other@example.com' });
+  expect(await listLeads(presenter)).toHaveLength(2);
+});
+
 it('adds to the lead, but replaces nothing, when another browser gives the same address', async () => {
   const { presenter, session } = await startLiveSession();
   await submitLead(await createVisitor(session), LEAD);

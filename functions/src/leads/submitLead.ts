@@ -1,15 +1,23 @@
 import { LEAD_CONSENT_TEXT } from '@cuelight/domain/consent';
-import { leadSchema } from '@cuelight/domain/leads';
+import { leadSchema, type Lead } from '@cuelight/domain/leads';
 import { submitLeadOperation } from '@cuelight/domain/operations/leads';
 import { Timestamp } from 'firebase-admin/firestore';
 import { consumeRateLimit } from '../core/consumeRateLimit';
-import { deriveDocumentId, findDocument, queryDocuments } from '../core/documents';
+import { deriveDocumentId, queryDocuments } from '../core/documents';
 import { getAdminFirestore } from '../core/firebaseAdmin';
 import { implementOperation } from '../core/implementOperation';
 import { assertIsNotBlocked, findParticipant } from '../sessions/presence';
 import { getSessionByCode } from '../sessions/sessionLookup';
 
 export const MAX_LEAD_SUBMISSIONS_PER_MINUTE = 10;
+
+type Contact = Pick<Lead, 'name' | 'email' | 'phone'>;
+
+/** A correction keeps at least one field; a second person on the same device keeps none. */
+function isSamePerson(first: Contact, second: Contact): boolean {
+  const fields = ['name', 'email', 'phone'] as const;
+  return fields.some((field) => first[field] !== null && first[field] === second[field]);
+}
 
 export const submitLead = implementOperation(
   submitLeadOperation,
@@ -23,8 +31,12 @@ export const submitLead = implementOperation(
     assertIsNotBlocked(await findParticipant(session.id, caller.uid));
 
     const leads = getAdminFirestore().collection('leads');
-    const ownReference = leads.doc(deriveDocumentId(session.id, caller.uid));
-    const ownLead = await findDocument(leadSchema, ownReference.path);
+    const submitterId = deriveDocumentId(session.id, caller.uid);
+    const submittedLeads = await queryDocuments(
+      leadSchema,
+      leads.where('submitterId', '==', submitterId),
+    );
+    const ownLead = submittedLeads.find((storedLead) => isSamePerson(storedLead, lead)) ?? null;
     const now = Timestamp.now();
     const consentFields = { consentText: LEAD_CONSENT_TEXT[language], consentedAt: now };
 
@@ -40,9 +52,11 @@ export const submitLead = implementOperation(
       }
     }
 
-    await ownReference.set({
+    const leadId = ownLead?.id ?? deriveDocumentId(submitterId, JSON.stringify(lead));
+    await leads.doc(leadId).set({
       ...lead,
       ...consentFields,
+      submitterId,
       ownerId: session.ownerId,
       sessionId: session.id,
       sessionTitle: session.title,
