@@ -3,7 +3,7 @@ import { copyFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { build } from 'esbuild';
-import { CONVERSION_ENTRY_POINTS, getBuildOptions, writePackageManifest } from './bundling';
+import { getBuildOptions, PACKAGE_ENTRY_POINTS, writePackageManifest } from './bundling';
 
 /** npm prunes the workspace's lockfile to this package, so production gets the tested versions. */
 async function writeLockfile(outputDirectory: string): Promise<void> {
@@ -25,11 +25,6 @@ async function buildPackage(packageName: string, entryPoints: { index: string })
   console.log(`Built ${path.relative(process.cwd(), outputDirectory)}`);
 }
 
-// `firebase deploy` uploads this one.
-void buildPackage('firebase', { index: path.join(__dirname, 'src/index.ts') });
-
-// These functions need LibreOffice and ffmpeg, so they are deployed as a container.
-void buildPackage('media', {
-  index: path.join(__dirname, 'src/mediaContainer.ts'),
-  ...CONVERSION_ENTRY_POINTS,
-});
+for (const [packageName, entryPoints] of Object.entries(PACKAGE_ENTRY_POINTS)) {
+  void buildPackage(packageName, entryPoints);
+}

@@ -8,6 +8,13 @@ export const CONVERSION_ENTRY_POINTS = {
   conversionProcess: path.join(__dirname, 'src/conversion/conversionProcess.ts'),
 };
 
+export const PACKAGE_ENTRY_POINTS = {
+  // `firebase deploy` uploads this one.
+  firebase: { index: path.join(__dirname, 'src/index.ts') },
+  // These functions need LibreOffice and ffmpeg, so they are deployed as a container.
+  media: { index: path.join(__dirname, 'src/mediaContainer.ts'), ...CONVERSION_ENTRY_POINTS },
+};
+
 /** Bundles `entryPoints` with domain/ inlined. The npm dependencies are installed beside them. */
 export function getBuildOptions(
   entryPoints: { index: string },

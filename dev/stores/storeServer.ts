@@ -29,6 +29,8 @@ export async function startStoreServer(address: { host: string; port: number }):
     '/production',
     createAppStoreRoutes(() => undefined),
   );
+  // The same environment before the app's first release.
+  app.use('/unreleased', (_request, response) => response.sendStatus(401));
   app.get('/subscriptions/:purchaseToken', (request, response) => {
     response.json(findSubscription(request.params.purchaseToken) ?? null);
   });

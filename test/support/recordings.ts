@@ -46,7 +46,7 @@ export async function startRecordableSession(deckOptions?: Parameters<typeof cre
   return { presenter, deck, session };
 }
 
-async function createAudio(durationMs: number): Promise<Buffer> {
+export async function createAudio(durationMs: number): Promise<Buffer> {
   const directory = await mkdtemp(path.join(tmpdir(), 'cuelight-audio-'));
   try {
     await writeAudioFile(path.join(directory, 'audio'), { durationMs, beepTimesMs: [200] });

@@ -110,31 +110,35 @@ async function findInEnvironment(
   client: AppStoreClient,
   transactionId: string,
 ): Promise<Subscription | null> {
-  try {
-    const { data: groups = [] } = await client.getAllSubscriptionStatuses(transactionId);
-    const items = groups.flatMap((group) => group.lastTransactions ?? []);
-    const subscriptions = await Promise.all(items.map((item) => parseSubscription(client, item)));
-    // The reply lists every subscription that this customer has had in the app.
-    const [longestSubscription] = subscriptions
-      .filter((subscription) => subscription !== null)
-      .sort((first, second) => (second.endsAtMs ?? 0) - (first.endsAtMs ?? 0));
-    return longestSubscription ?? null;
-  } catch (error) {
-    if (error instanceof APIException && UNKNOWN_TRANSACTION_ERRORS.includes(error.apiError ?? 0)) {
-      return null;
-    }
-    throw createStoreOutageError('appStore', error);
-  }
+  const { data: groups = [] } = await client.getAllSubscriptionStatuses(transactionId);
+  const items = groups.flatMap((group) => group.lastTransactions ?? []);
+  const subscriptions = await Promise.all(items.map((item) => parseSubscription(client, item)));
+  // The reply lists every subscription that this customer has had in the app.
+  const [longestSubscription] = subscriptions
+    .filter((subscription) => subscription !== null)
+    .sort((first, second) => (second.endsAtMs ?? 0) - (first.endsAtMs ?? 0));
+  return longestSubscription ?? null;
+}
+
+function isUnknownTransaction(error: unknown): boolean {
+  return error instanceof APIException && UNKNOWN_TRANSACTION_ERRORS.includes(error.apiError ?? 0);
 }
 
 /** Null if the store knows no Pro subscription with this transaction. */
 export async function findSubscription(transactionId: string): Promise<Subscription | null> {
   // Apple's client puts the id into the URL unescaped.
   if (!/^\d{1,30}$/.test(transactionId)) return null;
+  // A failure does not skip the sandbox: production answers 401 until the app's first release.
+  const failures: unknown[] = [];
   for (const client of createClients()) {
-    const subscription = await findInEnvironment(client, transactionId);
-    if (subscription) return subscription;
+    try {
+      const subscription = await findInEnvironment(client, transactionId);
+      if (subscription) return subscription;
+    } catch (error) {
+      if (!isUnknownTransaction(error)) failures.push(error);
+    }
   }
+  if (failures.length > 0) throw createStoreOutageError('appStore', failures[0]);
   return null;
 }
 

@@ -151,8 +151,11 @@ describe('verifyPurchase with Google Play', () => {
 });
 
 describe('verifyPurchase with the App Store', () => {
-  it('looks in the sandbox when production does not know the transaction', async () => {
-    vi.stubEnv('APP_STORE_PRODUCTION_API_URL', `${testStack.storeUrl}/production`);
+  it.each([
+    ['does not know the transaction', '/production'],
+    ['refuses an unreleased app', '/unreleased'],
+  ])('looks in the sandbox when production %s', async (_reason, urlPath) => {
+    vi.stubEnv('APP_STORE_PRODUCTION_API_URL', `${testStack.storeUrl}${urlPath}`);
     const account = await createAccount();
     const purchase = await createStorePurchase('appStore', account);
     expect(await submitPurchase(account, purchase)).toBe('active');

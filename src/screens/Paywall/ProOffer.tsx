@@ -109,8 +109,10 @@ export function ProOffer({ reason }: { reason: PaywallReason | undefined }) {
         <AppText role="heading" variant="display">
           {t(`paywall.headline.${reason ?? 'general'}`)}
         </AppText>
+        <AppText color="mutedText">{t('paywall.subtitle')}</AppText>
       </View>
       <PlanComparison highlightedFeature={reason} />
+      <View style={styles.spacer} />
       {products.isPending && <ProductOptionsSkeleton />}
       {products.data && (
         <ProductOptions
@@ -142,6 +144,8 @@ export function ProOffer({ reason }: { reason: PaywallReason | undefined }) {
 
 const styles = StyleSheet.create({
   heading: { gap: space.md },
+  // Keeps the prices beside the button on a tall screen, and adds no gap on a short one.
+  spacer: { flexGrow: 1, marginTop: -space.lg },
   brand: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.sm },
 });

@@ -10,6 +10,11 @@
   hyphens: auto;
 }
 
+.legal-document h1 {
+  /* Fits "Nutzungsbedingungen" on the narrowest phone. */
+  font-size: min(1.75rem, 7.5vw);
+}
+
 .legal-document__introduction {
   color: var(--color-muted-text);
   font-size: 1.0625rem;
