@@ -25,8 +25,10 @@ function RecordingCard({ recording }: { recording: NonNullable<EndedLink['record
   const minuteCount = Math.max(1, Math.round(recording.durationMs / 60_000));
   return (
     <a class="recording-card" href={getRecordingUrl('', recording.shareSlug)}>
-      <span class="recording-card__poster">
-        <img src={recording.posterUrl} alt="" />
+      <span
+        class="recording-card__poster"
+        style={{ backgroundImage: `url("${recording.posterUrl}")` }}
+      >
         <Icon path={mdiPlay} size={32} />
       </span>
       <span class="recording-card__label">

@@ -92,22 +92,13 @@
 }
 
 .recording-card__poster {
-  position: relative;
   display: grid;
   place-items: center;
   aspect-ratio: 16 / 9;
-  background: var(--color-surface);
-}
-
-.recording-card__poster img {
-  position: absolute;
-  width: 100%;
-  height: 100%;
-  object-fit: contain;
+  background: var(--color-surface) center / contain no-repeat;
 }
 
 .recording-card__poster .icon {
-  position: relative;
   box-sizing: content-box;
   padding: var(--space-md);
   border-radius: 50%;
