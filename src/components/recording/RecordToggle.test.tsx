@@ -96,6 +96,17 @@ describe('while recording', () => {
     expect(screen.getByRole('button', { name: 'Recording, 0:06' })).toBeOnTheScreen();
   });
 
+  it('says that the recording is paused when End session fails', async () => {
+    await renderRecordingRemote();
+    const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Network failed'));
+
+    await pressControl('End session');
+    await pressControl('End now');
+
+    const banner = screen.findByText(/^The recording is paused and saved/);
+    expect(await banner.finally(() => fetchSpy.mockRestore())).toBeOnTheScreen();
+  });
+
   it('warns five minutes before the limit, and stops at it', async () => {
     const { audioRecorder, fakeMediaStore } = await renderRecordingRemote();
     fakeMediaStore.holdUploads();

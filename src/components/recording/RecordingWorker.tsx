@@ -35,10 +35,10 @@ function useSessionFollowing(recording: LocalRecording) {
   const { data: session, isFromCache } = useLiveDocument(path, sessionProgressSchema);
 
   useEffect(() => {
-    if (session?.status === 'ended') void controller.finishRecording(sessionId);
-    else if (session && !isFromCache && remoteSessionId !== sessionId) {
+    if (session && !isFromCache && remoteSessionId !== sessionId) {
       controller.logSlide(sessionId, session.currentSlide);
     }
+    if (session?.status === 'ended') void controller.finishRecording(sessionId);
   }, [controller, sessionId, session, isFromCache, remoteSessionId]);
 }
 
