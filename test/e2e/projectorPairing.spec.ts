@@ -105,3 +105,17 @@ test('the projector uses the language of its browser', async ({ openWebPage }) =
 
   await expect(page.getByRole('heading', { name: 'Diesen Bildschirm koppeln' })).toBeVisible();
 });
+
+test('the projector asks the browser to keep the screen on', async ({ openWebPage }) => {
+  const page = await openWebPage('about:blank', PROJECTOR_SCREEN);
+  const requestedLockTypes: string[] = [];
+  await page.exposeFunction(
+    'requestWakeLock',
+    (type: string) => void requestedLockTypes.push(type),
+  );
+  await page.addInitScript('WakeLock.prototype.request = (type) => requestWakeLock(type)');
+
+  await page.goto('/projector');
+
+  await expect.poll(() => requestedLockTypes).toEqual(['screen']);
+});

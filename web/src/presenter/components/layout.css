@@ -209,6 +209,10 @@ a.list-row__title:hover {
     padding: var(--space-xl) var(--space-lg);
   }
 
+  .list-row > .icon {
+    display: none;
+  }
+
   .list-row .thumbnail {
     width: 88px;
   }

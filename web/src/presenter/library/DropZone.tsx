@@ -1,5 +1,5 @@
 import { mdiAlertCircleOutline, mdiTrayArrowUp } from '@mdi/js';
-import { useEffect, useState } from 'preact/hooks';
+import { useLayoutEffect, useState } from 'preact/hooks';
 import { Banner } from '../../shared/components/Banner';
 import { Button } from '../../shared/components/Button';
 import { Icon } from '../../shared/components/Icon';
@@ -10,7 +10,7 @@ import { useFilePicker } from './useFilePicker';
 /** Accepts files anywhere in the window, where the browser would otherwise open them. */
 function useFileDrop(onDrop: (files: File[]) => void): boolean {
   const [isDragging, setIsDragging] = useState(false);
-  useEffect(() => {
+  useLayoutEffect(() => {
     const controller = new AbortController();
     const options = { signal: controller.signal };
     function handleDrag(event: DragEvent) {

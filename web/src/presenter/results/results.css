@@ -29,3 +29,10 @@
   grid-template-columns: 3.8em 1fr;
   align-items: center;
 }
+
+@media (max-width: 480px) {
+  .result-tabs .tabs__tab {
+    padding-inline: var(--space-xs);
+    font: var(--font-caption-bold);
+  }
+}
