@@ -18,8 +18,6 @@ export function NativeVideoPlayer(props: EmbeddedVideoPlayerProps) {
       style={styles.video}
       resizeMode="contain"
       controls
-      // Changing the iOS audio session category would stop a recording in progress.
-      disableAudioSessionManagement
       onError={() => onError()}
     />
   );
