@@ -6,6 +6,7 @@ import { name as appName } from './app.json';
 import { createFirebaseServices } from './src/native/createFirebaseServices';
 import { createNativeDeviceDependencies } from './src/native/createNativeDeviceDependencies';
 import { createStoreBilling } from './src/native/createStoreBilling';
+import { reconnectWhenOnline } from './src/native/reconnectWhenOnline';
 import { TusMediaStore } from './src/services/media/TusMediaStore';
 import { parseAppConfiguration } from './src/utils/parseAppConfiguration';
 
@@ -20,6 +21,7 @@ const { firebaseOptions, webUrl, mediaUrl } = parseAppConfiguration({
 
 const firebase = createFirebaseServices(firebaseOptions);
 const device = createNativeDeviceDependencies();
+reconnectWhenOnline(firebase.firestore, device.networkMonitor);
 
 const dependencies = {
   ...device,

@@ -4,6 +4,7 @@ import { App } from '../../App';
 import { name as appName } from '../../app.json';
 import { createFirebaseServices } from '../../src/native/createFirebaseServices';
 import { createNativeDeviceDependencies } from '../../src/native/createNativeDeviceDependencies';
+import { reconnectWhenOnline } from '../../src/native/reconnectWhenOnline';
 import { connectToEmulators } from '../connectToEmulators';
 import { createDevDependencies } from '../createDevDependencies';
 import { FIREBASE_OPTIONS } from '../stack/addresses';
@@ -17,6 +18,7 @@ const sourceCode = TurboModuleRegistry.getEnforcing<SourceCodeModule>('SourceCod
 const addresses = findStackAddresses(sourceCode.getConstants().scriptURL);
 const firebase = connectToEmulators(createFirebaseServices(FIREBASE_OPTIONS), addresses);
 const dependencies = createDevDependencies(createNativeDeviceDependencies(), firebase, addresses);
+reconnectWhenOnline(firebase.firestore, dependencies.networkMonitor);
 
 function DevApp() {
   return <App dependencies={dependencies} />;

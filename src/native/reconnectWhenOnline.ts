@@ -1,0 +1,17 @@
+import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
+
+import type { NetworkMonitor } from '../services/device/NetworkMonitor';
+
+/**
+ * In a browser the SDK reconnects on the `online` event. React Native has no such event, so the
+ * SDK would wait out a backoff of up to a minute after the network has returned.
+ */
+export function reconnectWhenOnline(firestore: Firestore, networkMonitor: NetworkMonitor): void {
+  networkMonitor.subscribe((isOnline) => {
+    if (isOnline) {
+      disableNetwork(firestore)
+        .then(() => enableNetwork(firestore))
+        .catch((error: unknown) => console.warn('Firestore could not reconnect', error));
+    }
+  });
+}
