@@ -11,6 +11,7 @@ import { CrashNotice } from './src/components/CrashNotice';
 import { ColorSchemeProvider } from './src/contexts/ColorSchemeProvider';
 import { DependenciesProvider } from './src/contexts/DependenciesProvider';
 import { LocalizationProvider } from './src/contexts/LocalizationProvider';
+import { OpenModalsProvider } from './src/contexts/OpenModalsProvider';
 import { QueryCacheProvider } from './src/contexts/QueryCacheProvider';
 import { ReducedMotionProvider } from './src/contexts/ReducedMotionProvider';
 import { ToastProvider } from './src/contexts/ToastProvider';
@@ -39,7 +40,9 @@ export function App({ dependencies, initialNavigationState }: AppProps) {
                 <PreferenceProviders>
                   <ErrorBoundary FallbackComponent={CrashNotice}>
                     <ToastProvider>
-                      <AppNavigation initialState={initialNavigationState} />
+                      <OpenModalsProvider>
+                        <AppNavigation initialState={initialNavigationState} />
+                      </OpenModalsProvider>
                     </ToastProvider>
                   </ErrorBoundary>
                 </PreferenceProviders>

@@ -32,6 +32,8 @@ export function Banner({
   return (
     <View
       aria-live="polite"
+      // Flattening would move the text out of the live region.
+      collapsable={false}
       style={[styles.banner, isRounded && styles.rounded, { backgroundColor: palette[background] }]}
     >
       {icon && <Icon name={icon} size={18} color={foreground} />}

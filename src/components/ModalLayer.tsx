@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 
+import { useOpenModals } from '../contexts/OpenModalsProvider';
 import { useReducedMotion } from '../contexts/ReducedMotionProvider';
 import { durationsMs, type Palette } from '../styles/designTokens';
 import { useThemedStyles } from '../styles/useThemedStyles';
@@ -12,6 +13,11 @@ export interface ModalProps {
   onClose: () => void;
   /** The closing animation has ended. iOS cannot present another modal or picker before this. */
   onHidden?: () => void;
+  /**
+   * For a modal that opens without a tap. iOS never shows one that is requested while another is
+   * open, not even after the other has closed.
+   */
+  waitsForOtherModals?: boolean;
 }
 
 interface ModalLayerProps extends ModalProps {
@@ -25,6 +31,7 @@ export function ModalLayer({
   isVisible,
   onClose,
   onHidden,
+  waitsForOtherModals = false,
   position,
   accessibilityLabel,
   children,
@@ -32,13 +39,17 @@ export function ModalLayer({
   const styles = useThemedStyles(createStyles);
   const durationMs = useReducedMotion() ? 1 : durationsMs.transition;
   const { width, height } = useWindowDimensions();
+  const { openModalCount, registerModal } = useOpenModals();
   const isSheet = position === 'bottom';
+  const shouldOpen = isVisible && (!waitsForOtherModals || openModalCount === 0);
 
   // A closed Modal still holds listeners, so it is mounted only until its animation ends.
-  const [isMounted, setIsMounted] = useState(isVisible);
-  if (isVisible && !isMounted) {
+  const [isMounted, setIsMounted] = useState(shouldOpen);
+  if (shouldOpen && !isMounted) {
     setIsMounted(true);
   }
+  useEffect(() => (isMounted ? registerModal?.() : undefined), [isMounted, registerModal]);
+
   if (!isMounted) {
     return null;
   }
@@ -68,6 +79,8 @@ export function ModalLayer({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // A flattened view would not receive VoiceOver's escape gesture.
+        collapsable={false}
         onAccessibilityEscape={onClose}
         style={[styles.content, styles[position], !isVisible && styles.closing]}
       >

@@ -50,7 +50,7 @@ export function ConversionFailureCard({
           style={styles.icon}
         />
       )}
-      <View aria-live="polite" style={styles.text}>
+      <View aria-live="polite" collapsable={false} style={styles.text}>
         <AppText
           role="heading"
           variant={isReplacement ? 'bodyBold' : 'title'}

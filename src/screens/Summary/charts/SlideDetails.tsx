@@ -44,7 +44,7 @@ export function SlideDetails({ slide, pageCount, onSelect }: SlideDetailsProps) 
           isDisabled={index === 0}
           onPress={() => onSelect(index - 1)}
         />
-        <View aria-live="polite" style={styles.facts}>
+        <View aria-live="polite" collapsable={false} style={styles.facts}>
           <AppText variant="bodyBold" align="center">
             {`${t('slides.number', { number: index + 1 })} · ${durationMs > 0 ? formatDuration(durationMs) : t('slides.notShown')}`}
           </AppText>
