@@ -14,16 +14,11 @@ import type { WakeLock } from '../../src/services/device/WakeLock';
 import type { FakeFileSystem } from './FakeFileSystem';
 
 export class FakeShareSheet implements ShareSheet {
-  readonly sharedTexts: string[] = [];
   readonly sharedLinks: SharedLink[] = [];
   /** `content` is read at the time of sharing, since the app may delete the file afterwards. */
   readonly sharedFiles: (SharedFile & { content: Buffer })[] = [];
 
   constructor(private readonly fileSystem: FakeFileSystem) {}
-
-  async shareText(text: string): Promise<void> {
-    this.sharedTexts.push(text);
-  }
 
   async shareLink(link: SharedLink): Promise<void> {
     this.sharedLinks.push(link);

@@ -13,25 +13,17 @@ interface ChipProps {
   isSelected: boolean;
   onPress: () => void;
   size?: ChipSize;
-  role?: 'radio' | 'checkbox';
   isDisabled?: boolean;
 }
 
-export function Chip({
-  label,
-  isSelected,
-  onPress,
-  size = 'regular',
-  role = 'radio',
-  isDisabled,
-}: ChipProps) {
+function Chip({ label, isSelected, onPress, size = 'regular', isDisabled }: ChipProps) {
   const styles = useThemedStyles(createStyles);
   const isCompact = size === 'compact';
   const unselectedColor = isCompact ? 'mutedText' : 'text';
 
   return (
     <Touchable
-      role={role}
+      role="radio"
       aria-label={label}
       aria-checked={isSelected}
       disabled={isDisabled}

@@ -19,10 +19,6 @@ async function getShareablePath(path: string): Promise<string> {
 }
 
 export class NativeShareSheet implements ShareSheet {
-  async shareText(text: string): Promise<void> {
-    await Share.share({ message: text });
-  }
-
   async shareLink({ url, title, message }: SharedLink): Promise<void> {
     if (Platform.OS === 'ios') {
       await Share.share({ url, message }, { subject: title });

@@ -6,12 +6,8 @@ import { showNotice } from './showNotice';
 export class BrowserShareSheet implements ShareSheet {
   constructor(private readonly fileSystem: BrowserFileSystem) {}
 
-  async shareText(text: string): Promise<void> {
-    showNotice(`On a phone, the share sheet opens with: ${text}`);
-  }
-
-  shareLink({ url }: SharedLink): Promise<void> {
-    return this.shareText(url);
+  async shareLink({ url }: SharedLink): Promise<void> {
+    showNotice(`On a phone, the share sheet opens with: ${url}`);
   }
 
   async shareFile({ path, mimeType }: SharedFile): Promise<void> {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../navigation/routes';
+import { LoadingOrError } from '../LoadingOrError';
 import type { SkeletonLayout } from '../Skeleton';
 import { StatusPlaceholder } from '../StatusPlaceholder';
 
@@ -33,9 +34,5 @@ export function MissingContent({
       />
     );
   }
-  return error ? (
-    <StatusPlaceholder status="error" error={error} onRetry={onRetry} />
-  ) : (
-    <StatusPlaceholder status="loading" layout={layout} />
-  );
+  return <LoadingOrError error={error} onRetry={onRetry} layout={layout} />;
 }

@@ -6,6 +6,7 @@ import type { SubscriptionResult } from '../../hooks/useSubscription';
 import { useAppNavigation } from '../../navigation/routes';
 import { space } from '../../styles/designTokens';
 import { Button } from '../Button';
+import { LoadingOrError } from '../LoadingOrError';
 import { StatusPlaceholder } from '../StatusPlaceholder';
 import { PollList } from './PollList';
 
@@ -22,11 +23,7 @@ export function PollSetContent({ pollSetId, polls, isSortedBySlide }: PollSetCon
   const addPoll = () => navigation.navigate('PollEditor', { pollSetId });
 
   if (!polls.data) {
-    return polls.error ? (
-      <StatusPlaceholder status="error" error={polls.error} onRetry={polls.retry} />
-    ) : (
-      <StatusPlaceholder status="loading" layout="list" />
-    );
+    return <LoadingOrError error={polls.error} onRetry={polls.retry} />;
   }
   const isEmpty = polls.data.length === 0;
   // The list stays mounted when it empties, so that its delete dialog can finish closing.

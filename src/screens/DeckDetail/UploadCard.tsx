@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CircularProgress } from 'react-native-circular-progress';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { ProgressRing } from '../../components/ProgressRing';
 import { useUploadProgress } from '../../contexts/DeckUploadProvider';
-import { usePalette } from '../../contexts/ColorSchemeProvider';
 import { useDeckUploadQueue } from '../../hooks/useDeckUploadQueue';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { DeckUpload } from '../../store/deckUploadsSlice';
@@ -58,36 +57,17 @@ export function UploadCard({ upload, onChooseFile, onCancel }: UploadCardProps) 
 
 function UploadProgress({ upload }: { upload: DeckUpload }) {
   const { t } = useTranslation('prepare');
-  const palette = usePalette();
-  const { formatFileSize, formatPercentage } = useFormatters();
+  const { formatFileSize } = useFormatters();
   const { sentBytes, percentage, isWaitingForNetwork } = useUploadProgress(upload.target);
 
   return (
     <>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('upload.progress')}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percentage}
-      >
-        <CircularProgress
-          size={120}
-          width={10}
-          fill={percentage}
-          rotation={0}
-          lineCap="round"
-          tintColor={isWaitingForNetwork ? palette.warning : palette.accent}
-          backgroundColor={palette.line}
-        >
-          {() => (
-            <AppText variant="title" isTabular maxFontSizeMultiplier={1.4}>
-              {formatPercentage(percentage)}
-            </AppText>
-          )}
-        </CircularProgress>
-      </View>
+      <ProgressRing
+        percentage={percentage}
+        size="large"
+        color={isWaitingForNetwork ? 'warning' : 'accent'}
+        accessibilityLabel={t('upload.progress')}
+      />
       <AppText role="heading" aria-live="polite" variant="heading" align="center">
         {t(isWaitingForNetwork ? 'status.waitingForNetwork' : 'status.uploading')}
       </AppText>

@@ -1,10 +1,10 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { StatusPlaceholder } from '../../components/StatusPlaceholder';
+import { ThemedRefreshControl } from '../../components/ThemedRefreshControl';
 import { UnderlinedTabs } from '../../components/UnderlinedTabs';
-import { usePalette } from '../../contexts/ColorSchemeProvider';
 import { filterLibraryItems, type LibraryTab } from '../../services/library/filterLibraryItems';
 import type { LibraryItem } from '../../services/library/libraryItems';
 import { LibraryRow } from './LibraryRow';
@@ -33,7 +33,6 @@ export function LibraryList({
   onCreatePollSet,
 }: LibraryListProps) {
   const { t } = useTranslation('prepare');
-  const palette = usePalette();
   const [tab, setTab] = useState<LibraryTab>('all');
   const deferredSearchText = useDeferredValue(searchText.trim());
   const visibleItems = useMemo(
@@ -92,15 +91,7 @@ export function LibraryList({
           windowSize={7}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          refreshControl={
-            <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={onRefresh}
-              tintColor={palette.mutedText}
-              colors={[palette.accent]}
-              progressBackgroundColor={palette.raisedSurface}
-            />
-          }
+          refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
           style={styles.list}
           testID="library-list"
         />

@@ -10,6 +10,7 @@ import { DeleteDialog } from '../../components/library/DeleteDialog';
 import { NewPollSetDialog } from '../../components/library/NewPollSetDialog';
 import { RenameDialog } from '../../components/library/RenameDialog';
 import { LiveSessionCards } from '../../components/live/LiveSessionCards';
+import { LoadingOrError } from '../../components/LoadingOrError';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -68,11 +69,7 @@ export function LibraryScreen({ navigation }: TabScreenProps<'Library'>) {
 
   function renderContent() {
     if (!items) {
-      return error ? (
-        <StatusPlaceholder status="error" error={error} onRetry={refresh} />
-      ) : (
-        <StatusPlaceholder status="loading" layout="thumbnailList" />
-      );
+      return <LoadingOrError error={error} onRetry={refresh} layout="thumbnailList" />;
     }
     if (items.length === 0) {
       return (

@@ -2,7 +2,7 @@ import type { SessionSummary } from '@cuelight/domain/summaries';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -12,7 +12,7 @@ import { Leaderboard } from '../../components/pollResults/Leaderboard';
 import { SessionRecordings } from '../../components/recording/SessionRecordings';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { usePalette } from '../../contexts/ColorSchemeProvider';
+import { ThemedRefreshControl } from '../../components/ThemedRefreshControl';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSessionSummaryQuery } from '../../hooks/useSessionSummary';
@@ -68,7 +68,6 @@ function SummaryContent({ summary }: { summary: SessionSummary }) {
 
 export function SummaryScreen({ route }: AppScreenProps<'Summary'>) {
   const { t } = useTranslation('summary');
-  const palette = usePalette();
   const showErrorToast = useErrorToast();
   const {
     data: summary,
@@ -97,13 +96,7 @@ export function SummaryScreen({ route }: AppScreenProps<'Summary'>) {
           <ScrollView
             contentContainerStyle={styles.content}
             refreshControl={
-              <RefreshControl
-                refreshing={isRefreshing}
-                onRefresh={refreshSummary}
-                tintColor={palette.mutedText}
-                colors={[palette.accent]}
-                progressBackgroundColor={palette.raisedSurface}
-              />
+              <ThemedRefreshControl refreshing={isRefreshing} onRefresh={refreshSummary} />
             }
           >
             <SummaryContent summary={summary} />

@@ -15,7 +15,6 @@ export interface SharedFile {
 
 /** The system share sheet. Dismissing it is not an error. */
 export interface ShareSheet {
-  shareText(text: string): Promise<void>;
   shareLink(link: SharedLink): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
 }

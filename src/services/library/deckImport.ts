@@ -35,7 +35,7 @@ export interface DeckUploadTarget {
   remotePath: string;
 }
 
-export function getDeckTitle(fileName: string): string {
+function getDeckTitle(fileName: string): string {
   const baseName = fileName.replace(/\.(pdf|pptx|key)$/i, '').replace(/[_\s]+/g, ' ');
   return truncateText(baseName.trim(), MAX_TITLE_LENGTH) || FALLBACK_TITLE;
 }
