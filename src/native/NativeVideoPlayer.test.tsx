@@ -57,4 +57,10 @@ describe('NativeVideoPlayer', () => {
     expect(onShouldStartLoadWithRequest({ url, isTopFrame: true })).toBe(false);
     expect(openUrl).toHaveBeenCalledWith(url);
   });
+
+  it('refuses another page on Android, whose request has no isTopFrame', () => {
+    jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+    const { onShouldStartLoadWithRequest } = renderPlayer(EMBED_URL).player.props;
+    expect(onShouldStartLoadWithRequest({ url: 'https://www.youtube.com/' })).toBe(false);
+  });
 });

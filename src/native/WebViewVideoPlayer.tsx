@@ -15,7 +15,9 @@ export function WebViewVideoPlayer({
 }: EmbeddedVideoPlayerProps) {
   // Links in the player, such as "Watch on YouTube", open outside the app.
   const shouldStartLoad: WebViewProps['onShouldStartLoadWithRequest'] = ({ url, isTopFrame }) => {
-    if (!isTopFrame || removeQueryAndFragment(url) === removeQueryAndFragment(embedUrl)) {
+    // Android omits `isTopFrame`, and does not ask about a subframe's http or https URLs.
+    const isSubframe = isTopFrame === false;
+    if (isSubframe || removeQueryAndFragment(url) === removeQueryAndFragment(embedUrl)) {
       return true;
     }
     if (url.startsWith('https://')) {
