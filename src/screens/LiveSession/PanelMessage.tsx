@@ -30,8 +30,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.xxl,
-    paddingTop: space.xxl,
-    paddingBottom: space.lg,
+    paddingTop: space.lg,
+    paddingBottom: space.xs,
   },
   message: { maxWidth: 300 },
 });
