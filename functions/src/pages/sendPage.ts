@@ -1,10 +1,14 @@
 import type { Response } from 'express';
+import * as logger from 'firebase-functions/logger';
 import { getWebUrl } from '../core/configuration';
 import { renderPageHtml, type PageContent } from './renderPageHtml';
 
 // A shell names hashed assets that the next deployment removes, so it is kept only briefly.
 const SHELL_CACHE_DURATION_MS = 5_000;
 const SHELL_FETCH_TIMEOUT_MS = 10_000;
+const FALLBACK_UNAVAILABLE_HTML =
+  '<!doctype html><html lang="en"><meta name="viewport" content="width=device-width">' +
+  '<title>Cuelight</title><p>Cuelight is busy right now. This page tries again by itself.</p>';
 
 const shellCache = new Map<string, { html: Promise<string>; expiresAtMs: number }>();
 
@@ -24,6 +28,24 @@ function getShell(shellName: string): Promise<string> {
   });
   shellCache.set(shellName, { html, expiresAtMs: Date.now() + SHELL_CACHE_DURATION_MS });
   return html;
+}
+
+/** Responds with a page that the browser reloads after `retryDelaySeconds`. */
+export async function sendUnavailablePage(
+  response: Response,
+  status: 429 | 503,
+  retryDelaySeconds: number,
+): Promise<void> {
+  const html = await getShell('unavailable').catch((error: unknown) => {
+    logger.error('Fetching the shell of the unavailable page failed', error);
+    return FALLBACK_UNAVAILABLE_HTML;
+  });
+  const delay = String(retryDelaySeconds);
+  response
+    .status(status)
+    .set({ 'Cache-Control': 'no-store', 'Retry-After': delay, Refresh: delay })
+    .type('html')
+    .send(html);
 }
 
 /** The preview image of a link that may not show a slide. */

@@ -1,0 +1,4 @@
+import { productionEnvironment } from '../shared/productionEnvironment';
+import { startUnavailablePage } from './startUnavailablePage';
+
+startUnavailablePage(productionEnvironment);
