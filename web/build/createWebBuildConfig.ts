@@ -7,6 +7,10 @@ import { designTokensPlugin } from './designTokensPlugin';
 
 const webDirectory = fileURLToPath(new URL('..', import.meta.url));
 
+// Vite's default starts at Safari 16.4, but an iPhone 6s, 7 or first SE stays on iOS 15.
+// The target lowers syntax only, so the source must not call a newer API without a fallback.
+const BROWSER_TARGETS = ['chrome108', 'edge108', 'firefox115', 'safari15.4', 'ios15.4'];
+
 function listPagePaths(): string[] {
   return readdirSync(webDirectory)
     .filter((fileName) => fileName.endsWith('.html'))
@@ -21,6 +25,7 @@ export function createWebBuildConfig(configuration: WebConfiguration): UserConfi
     oxc: { jsx: { runtime: 'automatic', importSource: 'preact' } },
     define: { WEB_CONFIGURATION: JSON.stringify(configuration) },
     build: {
+      target: BROWSER_TARGETS,
       emptyOutDir: true,
       // The content security policy allows no data: URLs.
       assetsInlineLimit: 0,

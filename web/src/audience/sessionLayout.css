@@ -140,6 +140,17 @@ html {
     border-radius: var(--radius-md);
     box-shadow: 0 0 0 1px var(--color-line);
   }
+
+  /* Safari 15 has no container units. */
+  @supports not (width: 1cqw) {
+    .session__stage > * {
+      width: 100%;
+    }
+
+    .slide-frame {
+      max-height: calc(100dvh - 140px);
+    }
+  }
 }
 
 /* With no slide beside it, the panel is a card on a wide screen. */

@@ -10,13 +10,16 @@ const FETCH_TIMEOUT_MS = 20_000;
 
 /** `linkPath` is the path of a link, such as `/j/K7M4QX`. Rejects with `unavailable`. */
 export async function fetchLinkState(linkPath: string): Promise<LinkState> {
+  // Safari 15 has no `AbortSignal.timeout`.
+  const controller = new AbortController();
+  const timerId = setTimeout(() => controller.abort(), FETCH_TIMEOUT_MS);
   try {
-    const response = await fetch(LINK_STATE_PATH_PREFIX + linkPath, {
-      signal: AbortSignal.timeout(FETCH_TIMEOUT_MS),
-    });
+    const response = await fetch(LINK_STATE_PATH_PREFIX + linkPath, { signal: controller.signal });
     return linkStateSchema.parse(await response.json());
   } catch (cause) {
     throw new OperationError('unavailable', `Fetching the state of ${linkPath} failed`, { cause });
+  } finally {
+    clearTimeout(timerId);
   }
 }
 

@@ -42,7 +42,9 @@ export function SessionPage({ link }: { link: LiveLink }) {
   const presence = connected?.participant.presence;
   const admission = presence?.admission.value;
   const refusal = presence?.refusal.value ?? (admission ? null : predictRefusal(link));
-  const isConnectionLost = !isOnline || connected?.participant.connection.isLost.value === true;
+  const hasFirstJoinFailed = !admission && presence?.hasFailed.value === true;
+  const isConnectionLost =
+    !isOnline || hasFirstJoinFailed || connected?.participant.connection.isLost.value === true;
 
   if (refusal === 'sessionEnded' || refusal === 'unknownCode') {
     return <EndedPage code={code} title={title} recording={null} />;

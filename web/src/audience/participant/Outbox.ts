@@ -1,6 +1,6 @@
 import { signal, type Signal } from '@preact/signals';
+import { getRetryDelayMs } from '../../shared/retryDelay';
 import type { StoredValues } from '../storage';
-import { getRetryDelayMs } from './retryDelay';
 
 /** `pending` until the server has accepted or refused it. */
 export interface OutboxEntry {

@@ -45,6 +45,30 @@ describe('Presence', () => {
     expect(server.join).toHaveBeenCalledTimes(2);
   });
 
+  it.each([
+    ['sessionFull', true],
+    ['identityRequired', true],
+    ['sessionEnded', false],
+  ] as const)('after the refusal %s, isAwaitingAdmission is %s', async (code, expected) => {
+    const { server, presence } = createPresence();
+    server.join.mockRejectedValueOnce(createError(code));
+
+    await presence.renew();
+
+    expect(presence.isAwaitingAdmission()).toBe(expected);
+  });
+
+  it('reports a server error until a join succeeds', async () => {
+    const { server, presence } = createPresence();
+    server.join.mockRejectedValueOnce(createError('internal'));
+
+    await expect(presence.renew()).rejects.toThrow('internal');
+    expect(presence.hasFailed.value).toBe(true);
+
+    await presence.renew();
+    expect(presence.hasFailed.value).toBe(false);
+  });
+
   it('queues no further pings behind one that has no reply', async () => {
     const { server, presence } = createPresence();
     await presence.renew();

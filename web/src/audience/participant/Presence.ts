@@ -1,7 +1,7 @@
 import { getErrorCode } from '@cuelight/domain/errors';
 import { PRESENCE_PING_INTERVAL_MS } from '@cuelight/domain/limits';
 import { batch, signal } from '@preact/signals';
-import { getRetryDelayMs } from './retryDelay';
+import { getRetryDelayMs } from '../../shared/retryDelay';
 
 const REFUSAL_CODES = ['sessionFull', 'sessionEnded', 'unknownCode', 'identityRequired'] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
@@ -27,6 +27,8 @@ export class Presence {
   /** The latest admission. It stays set when a rejoin is refused. */
   readonly admission = signal<Admission | null>(null);
   readonly refusal = signal<RefusalCode | null>(null);
+  /** True if the latest request got neither an admission nor a refusal. */
+  readonly hasFailed = signal(false);
 
   private renewal: Promise<void> | null = null;
   private timerId: ReturnType<typeof setTimeout> | undefined;
@@ -57,6 +59,11 @@ export class Presence {
   markSessionEnded(): void {
     this.refusal.value = 'sessionEnded';
     clearTimeout(this.timerId);
+  }
+
+  /** True if the latest join was refused, but a later one can be admitted. */
+  isAwaitingAdmission(): boolean {
+    return this.refusal.value === 'sessionFull' || this.refusal.value === 'identityRequired';
   }
 
   /** True if only a change on the server or by the user can make a join succeed. */
@@ -93,6 +100,10 @@ export class Presence {
     try {
       await request;
       isPresent = this.refusal.value === null;
+      this.hasFailed.value = false;
+    } catch (error) {
+      this.hasFailed.value = true;
+      throw error;
     } finally {
       this.failureCount = isPresent ? 0 : this.failureCount + 1;
       clearTimeout(this.timerId);

@@ -41,8 +41,8 @@ export interface DeliveryContext {
 async function getAdmission({ presence }: DeliveryContext): Promise<Admission> {
   if (!presence.admission.value) await presence.renew();
   const admission = presence.admission.value;
-  // While the session is full a denial says nothing about the entry, so it has to wait.
-  if (!admission || presence.refusal.value === 'sessionFull') {
+  // Until the participant is admitted again, a denial says nothing about the entry.
+  if (!admission || presence.isAwaitingAdmission()) {
     throw new OperationError('presenceExpired', 'The participant is not admitted');
   }
   return admission;

@@ -9,6 +9,9 @@ import { NameNotice } from '../live/NameNotice';
 import { createIdempotencyKey } from '../participant/outboxEntries';
 import { t } from '../translations';
 
+// Below this length the name notice has the whole line, which it needs on a narrow phone.
+const MIN_LENGTH_FOR_COUNTER = MAX_QUESTION_LENGTH / 2;
+
 export function QuestionComposer({ onSent }: { onSent: () => void }) {
   const { participant } = useLiveSession();
   const name = usePublicName();
@@ -29,9 +32,11 @@ export function QuestionComposer({ onSent }: { onSent: () => void }) {
           <NameNotice
             text={name ? t('questions.askingAs', { name }) : t('questions.askingAnonymously')}
           />
-          <span class="tabular" aria-hidden="true">
-            {text.length}/{MAX_QUESTION_LENGTH}
-          </span>
+          {text.length >= MIN_LENGTH_FOR_COUNTER && (
+            <span class="tabular" aria-hidden="true">
+              {text.length}/{MAX_QUESTION_LENGTH}
+            </span>
+          )}
         </div>
       )}
       <Form class="composer__form" onSubmit={sendQuestion}>

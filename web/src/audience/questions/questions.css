@@ -118,3 +118,14 @@ button.upvote:active:not(:disabled) {
   border-radius: 25px;
   field-sizing: content;
 }
+
+/* On a short phone a full-width slide would leave the list less than one row. */
+@media (max-width: 639px) and (max-height: 42em) {
+  .session:has(#tab-questions[aria-selected='true']) .slide-frame {
+    max-height: 20dvh;
+  }
+
+  .panel-footer.composer {
+    padding-block: var(--space-sm) max(var(--space-sm), env(safe-area-inset-bottom));
+  }
+}

@@ -4,10 +4,9 @@ import { mdiImageOffOutline } from '@mdi/js';
 import { useEffect, useState } from 'preact/hooks';
 import { tCommon } from '../localization';
 import { useEnvironment } from '../renderPage';
+import { getRetryDelayMs } from '../retryDelay';
 import { Icon } from './Icon';
 import './SlideImage.css';
-
-const RETRY_INTERVAL_MS = 2_000;
 
 interface SlideImageProps {
   imagePath: string;
@@ -19,13 +18,14 @@ interface SlideImageProps {
 /** Fits the whole slide into its parent, which sets the size. A failed download is retried. */
 export function SlideImage({ imagePath, alt, sizes = '100vw' }: SlideImageProps) {
   const { mediaUrl } = useEnvironment();
-  const [failure, setFailure] = useState<{ imagePath: string } | null>(null);
+  const [failure, setFailure] = useState<{ imagePath: string; count: number } | null>(null);
   const [attemptCount, setAttemptCount] = useState(0);
   const hasFailed = failure?.imagePath === imagePath;
 
   useEffect(() => {
     if (!failure) return undefined;
-    const timerId = setTimeout(() => setAttemptCount((count) => count + 1), RETRY_INTERVAL_MS);
+    const delayMs = getRetryDelayMs(failure.count);
+    const timerId = setTimeout(() => setAttemptCount((count) => count + 1), delayMs);
     return () => clearTimeout(timerId);
   }, [failure]);
 
@@ -41,7 +41,7 @@ export function SlideImage({ imagePath, alt, sizes = '100vw' }: SlideImageProps)
         draggable={false}
         hidden={hasFailed}
         onLoad={() => setFailure(null)}
-        onError={() => setFailure({ imagePath })}
+        onError={() => setFailure({ imagePath, count: (failure?.count ?? 0) + 1 })}
       />
       {hasFailed && (
         <p class="slide-image slide-image--failed caption">

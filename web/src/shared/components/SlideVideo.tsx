@@ -36,10 +36,16 @@ function EmbeddedPlayer({ link, title, onStatusChange }: EmbeddedPlayerProps) {
       );
     // The player ignores messages until its script has loaded.
     const timerId = setInterval(subscribeToPlayer, SUBSCRIPTION_INTERVAL_MS);
+    let hasPlayerReplied = false;
     const handleMessage = (event: MessageEvent<unknown>) => {
       const status = event.source === playerWindow ? parsePlayerStatus(event.data) : null;
       if (!status) return;
       clearInterval(timerId);
+      // Vimeo announces itself unasked, possibly before it has received a subscription.
+      if (!hasPlayerReplied) subscribeToPlayer();
+      hasPlayerReplied = true;
+      // A progress message that follows an error must not undo the failure.
+      if (status === 'failed') removeEventListener('message', handleMessage);
       onStatusChange(status);
     };
     addEventListener('message', handleMessage);

@@ -12,7 +12,7 @@
   align-items: center;
   justify-content: center;
   gap: 6px;
-  min-width: 22%;
+  min-width: var(--size-min-touch-target);
   min-height: 46px;
   margin-bottom: -1px;
   padding: var(--space-xs) var(--space-sm);

@@ -12,6 +12,9 @@ export const PLAYER_SUBSCRIPTION_MESSAGES = {
 
 const playerMessageSchema = z.object({ event: z.string().optional() });
 
+// Vimeo passes on the browser's refusal to autoplay. The player's own play button still works.
+const autoplayRefusalSchema = z.object({ data: z.object({ name: z.literal('NotAllowedError') }) });
+
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
@@ -22,7 +25,9 @@ function parseJson(text: string): unknown {
 
 /** Interprets the `data` of a message from a player's window; null if it is not a player message. */
 export function parsePlayerStatus(data: unknown): 'ready' | 'failed' | null {
-  const message = playerMessageSchema.safeParse(typeof data === 'string' ? parseJson(data) : data);
+  const value = typeof data === 'string' ? parseJson(data) : data;
+  const message = playerMessageSchema.safeParse(value);
   if (!message.success) return null;
-  return message.data.event === 'onError' || message.data.event === 'error' ? 'failed' : 'ready';
+  const isError = message.data.event === 'onError' || message.data.event === 'error';
+  return isError && !autoplayRefusalSchema.safeParse(value).success ? 'failed' : 'ready';
 }

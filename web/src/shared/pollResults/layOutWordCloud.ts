@@ -1,5 +1,6 @@
 import type { PollResults } from '@cuelight/domain/pollRuns';
 import CloudLayout from 'd3-cloud';
+import { truncateText } from './truncateText';
 
 export const CLOUD_WIDTH = 400;
 export const CLOUD_HEIGHT = 240;
@@ -23,12 +24,6 @@ export interface Cloud {
   words: CloudWord[];
   /** The CSS transform that centres the words and fits them into CLOUD_WIDTH × CLOUD_HEIGHT. */
   transform: string;
-}
-
-function truncateLabel(text: string): string {
-  const graphemes = Array.from(new Intl.Segmenter().segment(text), ({ segment }) => segment);
-  if (graphemes.length <= MAX_LABEL_LENGTH) return text;
-  return `${graphemes.slice(0, MAX_LABEL_LENGTH - 1).join('')}…`;
 }
 
 function getFontSize(count: number, maxCount: number): number {
@@ -59,7 +54,7 @@ export function layOutWordCloud(terms: PollResults['terms'], previousCloud: Clou
   const existingTerms = terms.filter(({ text }) => previousWords.has(text));
   const newTerms = terms.filter(({ text }) => !previousWords.has(text));
   const words = [...existingTerms, ...newTerms].flatMap(({ text, count }) => {
-    const label = truncateLabel(text);
+    const label = truncateText(text, MAX_LABEL_LENGTH);
     const fontSize = getFontSize(count, maxCount);
     const sprite = layout.getSprite(label, { ...CLOUD_FONT, fontSize, padding: WORD_PADDING });
     const { x = 0, y = 0 } = previousWords.get(text) ?? {};
