@@ -2,6 +2,7 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeBilling } from '../../../dev/FakeBilling';
 import { createReadyDeck } from '../../../test/support/decks';
+import { renderRecordingRemote } from '../../../test/support/jest/recordingSteps';
 import { renderApp } from '../../../test/support/jest/renderApp';
 import { fillField, pressButton } from '../../../test/support/jest/signInSteps';
 import { createAccount, createPresenter, type Account } from '../../../test/support/presenters';
@@ -83,6 +84,16 @@ describe('Settings', () => {
     await screen.findByText('Free-Tarif');
     await restartApp();
     expect(await screen.findByLabelText('Einstellungen')).toBeOnTheScreen();
+  });
+
+  it('warns before signing out with a recording that is not uploaded', async () => {
+    const { audioRecorder, fakeMediaStore, restartApp } = await renderRecordingRemote();
+    fakeMediaStore.holdUploads();
+    await audioRecorder.captureAudio(2_000);
+    await restartApp();
+    await fireEventAsync.press(await screen.findByLabelText('Settings'));
+    await pressText('Sign out');
+    expect(await screen.findByText(/A recording hasn’t finished uploading/)).toBeOnTheScreen();
   });
 
   it('signs out after a confirmation', async () => {

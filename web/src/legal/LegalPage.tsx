@@ -28,7 +28,7 @@ export function LegalPage({ name }: { name: LegalDocument }) {
           <h1>{title}</h1>
           <p class="legal-document__introduction">{introduction}</p>
         </div>
-        {Object.values(sections).map(({ heading, ...paragraphs }) => (
+        {Object.values<Record<string, string>>(sections).map(({ heading, ...paragraphs }) => (
           <section key={heading}>
             <h2>{heading}</h2>
             {Object.values(paragraphs).map((paragraph) => (
