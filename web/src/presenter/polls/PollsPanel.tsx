@@ -26,7 +26,7 @@ export function PollsPanel() {
     return <LoadingOrError error={pollsState.error ?? runsState.error} />;
   }
 
-  const polls = pollsState.data.toSorted(comparePolls);
+  const polls = [...pollsState.data].sort(comparePolls);
   const runs = runsState.data;
   if (polls.length === 0 && runs.length === 0) {
     return (

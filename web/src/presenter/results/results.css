@@ -1,7 +1,3 @@
-.result-tabs .tabs__tab {
-  min-width: 0;
-}
-
 .result-tabs .tab-panel {
   padding-top: var(--space-lg);
   overflow-x: auto;
