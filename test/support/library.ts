@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import {
   slideSchema,
   type ConversionError,
@@ -116,7 +117,9 @@ export async function extendDeck(deck: ReadyDeck, pageCount: number): Promise<vo
   const slidesPath = getSlidesPath(deck.deckId, deck.revisionId);
   const batch = firestore.batch();
   for (let index = deck.slides.length; index < pageCount; index++) {
-    const { id: _id, ...fields } = deck.slides[index % deck.slides.length];
+    const slide = deck.slides[index % deck.slides.length];
+    assert(slide, `Deck ${deck.deckId} has no slides`);
+    const { id: _id, ...fields } = slide;
     batch.create(firestore.doc(`${slidesPath}/${index}`), { ...fields, index });
   }
   await batch.update(firestore.doc(getDeckPath(deck.deckId)), { pageCount }).commit();

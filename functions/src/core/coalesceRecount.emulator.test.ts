@@ -1,8 +1,11 @@
-import { expect, it, vi } from 'vitest';
+import { DocumentReference } from 'firebase-admin/firestore';
+import { afterEach, expect, it, vi } from 'vitest';
 import { createId } from '../../../test/support/clients';
 import { coalesceRecount, RECOUNT_BUCKET_MS } from './coalesceRecount';
 import { countAtSameTime, storeRecount } from './counts';
 import { getAdminFirestore } from './firebaseAdmin';
+
+afterEach(() => vi.restoreAllMocks());
 
 function createCounter() {
   const counterId = createId();
@@ -16,6 +19,21 @@ function createCounter() {
 it('recounts once for concurrent events of one bucket', async () => {
   const { recount, deliverEvent } = createCounter();
   await Promise.all(Array.from({ length: 20 }, (_, index) => deliverEvent(`event-${index}`)));
+  expect(recount).toHaveBeenCalledTimes(1);
+});
+
+it("sends one lock request for an instance's concurrent events", async () => {
+  const createDocument = vi.spyOn(DocumentReference.prototype, 'create');
+  const { deliverEvent } = createCounter();
+  await Promise.all(Array.from({ length: 20 }, (_, index) => deliverEvent(`event-${index}`)));
+  expect(createDocument).toHaveBeenCalledTimes(1);
+});
+
+it('asks for the lock again after a request for it has failed', async () => {
+  vi.spyOn(DocumentReference.prototype, 'create').mockRejectedValueOnce(new Error('Unavailable'));
+  const { recount, deliverEvent } = createCounter();
+  await expect(deliverEvent('event', -1_000)).rejects.toThrow('Unavailable');
+  await deliverEvent('event', -1_000);
   expect(recount).toHaveBeenCalledTimes(1);
 });
 
@@ -48,6 +66,18 @@ it('goes on to the next bucket during a burst', async () => {
   recount.mockImplementationOnce(async () => ({ readTimeMs: Date.now(), isBurst: true }));
   await deliverEvent('event', -1_000);
   expect(recount).toHaveBeenCalledTimes(2);
+});
+
+it('recounts for a later bucket that the owner had locked when it died', async () => {
+  const { commitTimeMs, recount, deliverEvent } = createCounter();
+  recount.mockImplementationOnce(async () => ({ readTimeMs: commitTimeMs, isBurst: true }));
+  recount.mockRejectedValueOnce(new Error('Instance terminated'));
+  await expect(deliverEvent('owner', -1_000)).rejects.toThrow('Instance terminated');
+  await deliverEvent('owner', -1_000);
+  const { readTimeMs } = recount.mock.settledResults.at(-1).value;
+  expect(Math.floor(readTimeMs / RECOUNT_BUCKET_MS)).toBeGreaterThan(
+    Math.floor(commitTimeMs / RECOUNT_BUCKET_MS),
+  );
 });
 
 it("recounts again when the instance's clock is ahead of Firestore's", async () => {

@@ -22,13 +22,31 @@ interface RecountRequest {
   recount: () => Promise<RecountResult>;
 }
 
+interface Lock {
+  ownerEventId: string;
+  wasCreated: boolean;
+}
+
 const lockSchema = z.object({ eventId: z.string() });
 
-// A lock never changes its owner, so an instance asks Firestore once per bucket.
-const ownerByLockPath = new LRUCache<string, string>({ max: 10_000 });
+// A lock never changes its owner, so an instance's concurrent events share one request for it.
+const lockByPath = new LRUCache<string, Promise<Lock>>({ max: 10_000 });
 
 function getBucketEndMs(timeMs: number): number {
   return (Math.floor(timeMs / RECOUNT_BUCKET_MS) + 1) * RECOUNT_BUCKET_MS;
+}
+
+async function createOrReadLock(path: string, eventId: string): Promise<Lock> {
+  try {
+    const expiresAt = Timestamp.fromMillis(Date.now() + LOCK_LIFETIME_MS);
+    await getAdminFirestore().doc(path).create({ eventId, expiresAt });
+    return { ownerEventId: eventId, wasCreated: true };
+  } catch (error) {
+    if (!hasFirestoreStatus(error, FIRESTORE_STATUS.alreadyExists)) throw error;
+    const lock = await findDocument(lockSchema, path);
+    // A lock that expired in between has no owner, and an extra recount is harmless.
+    return { ownerEventId: lock?.eventId ?? eventId, wasCreated: false };
+  }
 }
 
 async function acquireLock(
@@ -36,20 +54,18 @@ async function acquireLock(
   bucketEndMs: number,
 ): Promise<'acquired' | 'reacquired' | 'refused'> {
   const path = `locks/${deriveDocumentId(counterId)}_${bucketEndMs}`;
-  if (!ownerByLockPath.has(path)) {
-    try {
-      const expiresAt = Timestamp.fromMillis(Date.now() + LOCK_LIFETIME_MS);
-      await getAdminFirestore().doc(path).create({ eventId, expiresAt });
-      ownerByLockPath.set(path, eventId);
-      return 'acquired';
-    } catch (error) {
-      if (!hasFirestoreStatus(error, FIRESTORE_STATUS.alreadyExists)) throw error;
-      const lock = await findDocument(lockSchema, path);
-      // A lock that expired in between has no owner, and an extra recount is harmless.
-      ownerByLockPath.set(path, lock?.eventId ?? eventId);
-    }
-  }
-  return ownerByLockPath.get(path) === eventId ? 'reacquired' : 'refused';
+  const cachedLock = lockByPath.get(path);
+  const lock =
+    cachedLock ??
+    createOrReadLock(path, eventId).catch((error: unknown) => {
+      lockByPath.delete(path);
+      throw error;
+    });
+  lockByPath.set(path, lock);
+
+  const { ownerEventId, wasCreated } = await lock;
+  if (ownerEventId !== eventId) return 'refused';
+  return wasCreated && !cachedLock ? 'acquired' : 'reacquired';
 }
 
 async function recountAfter(

@@ -20,7 +20,7 @@ import {
 } from '../sessions/sessionLookup';
 import { storeAnswerVisibility } from './openAnswers';
 import { recountResponses } from './recountResponses';
-import { revealQuizRuns } from './revealQuiz';
+import { scoreQuizRuns } from './scoreQuizRuns';
 import {
   buildRun,
   closeRun,
@@ -107,7 +107,7 @@ export const revealQuiz = implementOperation(revealQuizOperation, async (input, 
     return closeRun(run);
   });
   await recountResponses(input.sessionId, input.runId);
-  await revealQuizRuns(input.sessionId, [input.runId]);
+  await scoreQuizRuns(input.sessionId, [input.runId], { mustReveal: true });
   return {};
 });
 

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   getOpenAnswersPath,
   getPollsPath,
@@ -22,6 +23,7 @@ import {
 import { answerPoll, createAudienceClient, joinSession } from '../../../test/support/participants';
 import { createPresenter } from '../../../test/support/presenters';
 import { getSession, openPoll } from '../../../test/support/sessions';
+import { closePoll } from './controlRuns';
 import { recountResponses } from './recountResponses';
 import { getRun } from './runDocuments';
 
@@ -56,6 +58,25 @@ describe('counts', () => {
     await storeResponses(sessionId, runId, [[0], [1], [1]]);
     await Promise.all([1, 2, 3].map(() => recountResponses(sessionId, runId)));
     expect(await getRun(sessionId, runId)).toMatchObject({ responseCount: 3, counts: [1, 2, 0] });
+  });
+
+  it('counts exactly the answers that were accepted when a poll closes during a burst', async () => {
+    const { presenter, session, sessionId, runId } = await startSessionWithOpenPoll();
+    const participants = await Promise.all(Array.from({ length: 12 }, () => joinSession(session)));
+    const answers = participants.map(async (participant, index) => {
+      await sleep(index * 20);
+      await answerPoll(participant, runId, [0]);
+    });
+    const [outcomes] = await Promise.all([
+      Promise.allSettled(answers),
+      // In this process, so that no cold start lets the burst finish first.
+      Promise.race(answers).then(() => closePoll.run({ sessionId, runId }, presenter)),
+    ]);
+    const acceptedCount = outcomes.filter(({ status }) => status === 'fulfilled').length;
+    expect(await readPublicResults(sessionId, runId)).toMatchObject({
+      responseCount: acceptedCount,
+      counts: [acceptedCount, 0, 0],
+    });
   });
 
   it("does not update the audience's copy for one more answer in a large room, until the poll closes", async () => {

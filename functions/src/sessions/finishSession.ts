@@ -1,4 +1,5 @@
 import { publicSlideSchema } from '@cuelight/domain/decks';
+import { getErrorCode } from '@cuelight/domain/errors';
 import {
   getAudienceMetricsPath,
   getSessionDocumentPath,
@@ -15,12 +16,16 @@ import { implementOperation } from '../core/implementOperation';
 import { releaseUnpinnedRevisions } from '../decks/revisionPins';
 import { copyImage } from '../media/mediaClient';
 import { recountResponses } from '../polls/recountResponses';
-import { revealQuizRuns } from '../polls/revealQuiz';
+import { scoreQuizRuns } from '../polls/scoreQuizRuns';
 import { closeRun, listOpenRuns, listRuns, updateRuns } from '../polls/runDocuments';
 import { recountAudience } from './audienceCounts';
 import { getOwnedSession } from './sessionLookup';
 
-export async function markSessionEnded(sessionId: string, hasPendingRecording: boolean | null) {
+export async function markSessionEnded(
+  sessionId: string,
+  hasPendingRecording: boolean | null,
+  endedAtMs = Date.now(),
+) {
   const firestore = getAdminFirestore();
   const path = getSessionPath(sessionId);
   await firestore.runTransaction(async (transaction) => {
@@ -34,7 +39,7 @@ export async function markSessionEnded(sessionId: string, hasPendingRecording: b
     );
     updateRuns(transaction, session, openRuns.map(closeRun), {
       status: 'ended',
-      endedAt: Timestamp.fromMillis(Math.min(Date.now(), session.closesAt ?? Infinity)),
+      endedAt: Timestamp.fromMillis(Math.min(endedAtMs, session.closesAt ?? Infinity)),
       audienceCount: metrics.audienceCount,
       peakAudience: metrics.peakAudience,
       isAwaitingRecording: session.canRecord && (hasPendingRecording ?? session.mode === 'live'),
@@ -51,9 +56,11 @@ async function storeFinalResults(session: Session): Promise<void> {
   ]);
   const unrevealedRuns = runs.filter((run) => run.quiz !== null && !run.isRevealed);
   if (unrevealedRuns.length > 0) {
-    await revealQuizRuns(
+    // A talk's correct choices stay secret unless its presenter reveals them: a quiz is reused.
+    await scoreQuizRuns(
       session.id,
       unrevealedRuns.map((run) => run.id),
+      { mustReveal: session.mode === 'survey' },
     );
   }
 }
@@ -61,9 +68,14 @@ async function storeFinalResults(session: Session): Promise<void> {
 async function copyCoverImage(session: Session): Promise<string | null> {
   const firstSlidePath = getSessionDocumentPath(session.id, 'shownSlides', 0);
   const firstSlide = await findDocument(publicSlideSchema, firstSlidePath);
-  return (
-    firstSlide && copyImage(firstSlide.imagePath, getSessionDirectory(session.ownerId, session.id))
-  );
+  if (firstSlide === null) return null;
+  try {
+    return await copyImage(firstSlide.imagePath, getSessionDirectory(session.ownerId, session.id));
+  } catch (error) {
+    // The deck was deleted or replaced after an interrupted ending, so a repeat cannot succeed.
+    if (getErrorCode(error) === 'notFound') return null;
+    throw error;
+  }
 }
 
 /** Everything that follows the end of a session. Safe to repeat after an interruption. */
@@ -84,8 +96,9 @@ export async function finalizeSession(sessionId: string): Promise<void> {
 export async function finishSession(
   sessionId: string,
   hasPendingRecording: boolean | null,
+  endedAtMs = Date.now(),
 ): Promise<void> {
-  await markSessionEnded(sessionId, hasPendingRecording);
+  await markSessionEnded(sessionId, hasPendingRecording, endedAtMs);
   // The session has ended for the room, so the caller succeeds; sweepSessions repeats the rest.
   await finalizeSession(sessionId).catch((error: unknown) => {
     logger.error(`finalizeSession failed for sessionId ${sessionId}`, error);

@@ -4,6 +4,7 @@ import {
   refreshAudienceCountOperation,
   setParticipantBlockedOperation,
 } from '@cuelight/domain/operations/sessions';
+import { getAudienceMetricsPath } from '@cuelight/domain/firestorePaths';
 import { signInWithCustomToken } from 'firebase/auth';
 import { describe, expect, it } from 'vitest';
 import { createClient } from '../../../test/support/clients';
@@ -15,6 +16,7 @@ import {
   updateSessionAsServer,
 } from '../../../test/support/liveServer';
 import { endSession } from '../../../test/support/sessions';
+import { getAdminFirestore } from '../core/firebaseAdmin';
 import { countPresentParticipants } from './audienceCounts';
 import { AUDIENCE_TOKENS_PER_SEAT, createAudienceToken } from './createAudienceToken';
 import { joinSession } from './joinSession';
@@ -56,6 +58,14 @@ describe('joinSession', () => {
     await joinAs('first', session, 'Sam');
     await expirePresence(session, 'first');
     expect(await joinAs('first', session)).toMatchObject({ displayName: 'Sam' });
+  });
+
+  it('admits a joiner although the audience count cannot be stored', async () => {
+    const { session, sessionId } = await startLiveSession();
+    await getAdminFirestore()
+      .doc(getAudienceMetricsPath(sessionId))
+      .set({ peakAudience: 'invalid' });
+    expect(await joinAs('first', session)).toMatchObject({ sessionId });
   });
 
   it('keeps a block on a rejoin', async () => {

@@ -8,6 +8,7 @@ import {
   type Session,
 } from '@cuelight/domain/sessions';
 import { FieldValue, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import { LRUCache } from 'lru-cache';
 import { randomUUID } from 'node:crypto';
 import { coalesceRecount } from '../core/coalesceRecount';
@@ -98,11 +99,14 @@ async function admitOrRefuse(joiner: Joiner, displayName: string | null): Promis
   else if (isWaiting) await waitingReference.delete();
 
   if (isAdmitted || !isWaiting) {
+    // The seat is decided, so a failure must not reach the joiner. The remote recounts every 10 s.
     await coalesceRecount({
       counterId: `audience/${session.id}`,
       eventId: randomUUID(),
       commitTimeMs: Date.now(),
       recount: () => recountAudience(session),
+    }).catch((error: unknown) => {
+      logger.warn(`recountAudience failed for sessionId ${session.id}`, error);
     });
   }
   if (!isAdmitted) {

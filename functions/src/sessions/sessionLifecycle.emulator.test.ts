@@ -1,4 +1,5 @@
 import { SESSION_IDLE_TIMEOUT_MS } from '@cuelight/domain/limits';
+import { getDeckDirectory } from '@cuelight/domain/mediaPaths';
 import { Timestamp } from 'firebase-admin/firestore';
 import { doc, getDoc } from 'firebase/firestore';
 import { describe, expect, it } from 'vitest';
@@ -13,7 +14,10 @@ import { answerPoll, joinSession } from '../../../test/support/participants';
 import { createPoll, createPollSet } from '../../../test/support/polls';
 import { createPresenter, setPlan } from '../../../test/support/presenters';
 import { endSession, getSession, startSession } from '../../../test/support/sessions';
+import { startTalk, storeQuestions } from '../../../test/support/talks';
+import { deleteMediaPrefix } from '../media/mediaClient';
 import { getRun } from '../polls/runDocuments';
+import { finalizeSession } from './finishSession';
 import { raiseSessionLimits } from './raiseSessionLimits';
 import { sweepSessions } from './sweepSessions';
 
@@ -109,6 +113,21 @@ describe('endSession', () => {
       .toMatchObject({ state: 'closed', responseCount: acceptedCount });
   });
 
+  it('keeps the correct choices of a quiz that was never revealed from the audience', async () => {
+    const quiz = { correctChoices: [1], timeLimitSeconds: null };
+    const { presenter, session } = await startSessionWithOpenPoll({ quiz });
+    await endSession(presenter, session);
+    expect((await getSession(session)).runs).toMatchObject([
+      { correctChoices: null, areResultsShown: false },
+    ]);
+  });
+
+  it('is finalized without a cover when the image of its first slide is gone', async () => {
+    const talk = await startTalk();
+    await deleteMediaPrefix(getDeckDirectory(talk.presenter.uid, talk.deck.deckId));
+    await expect(finalizeSession(talk.sessionId)).resolves.toBeUndefined();
+  });
+
   it("refuses another presenter's session", async () => {
     const { session } = await startLiveSession();
     await expect(endSession(await createPresenter(), session)).rejects.toMatchObject({
@@ -124,6 +143,21 @@ describe('sweepSessions', () => {
     await sweepSessions();
     expect((await getSession(idle.session)).status).toBe('ended');
     expect((await getSession(active.session)).status).toBe('live');
+  });
+
+  it('dates the end of an idle talk at its last activity', async () => {
+    const { session } = await startLiveSession();
+    await updateSessionAsServer(session, { lastActiveAt: IDLE_TIME });
+    await sweepSessions();
+    expect((await getSession(session)).endedAt).toBe(IDLE_TIME.toMillis());
+  });
+
+  it('leaves a talk live while its audience asks questions', async () => {
+    const { session } = await startLiveSession();
+    await storeQuestions(session, [{}]);
+    await updateSessionAsServer(session, { lastActiveAt: IDLE_TIME });
+    await sweepSessions();
+    expect((await getSession(session)).status).toBe('live');
   });
 
   it('leaves an idle survey open', async () => {

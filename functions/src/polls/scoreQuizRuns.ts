@@ -22,11 +22,11 @@ function getPublicName(session: Session, displayName: string | null): string | n
 }
 
 /** Scores from the responses each time, so a repeat cannot add points twice. */
-async function storeScores(sessionId: string, revealedRunIds: string[]): Promise<Score[]> {
+async function storeScores(sessionId: string, scoredRunIds: string[]): Promise<Score[]> {
   const runs = await listRuns(sessionId);
   const answeredRuns = await Promise.all(
     runs
-      .filter((run) => run.isRevealed || revealedRunIds.includes(run.id))
+      .filter((run) => run.isRevealed || scoredRunIds.includes(run.id))
       .map(async (run) => ({ run, responses: await listResponses(sessionId, run.id) })),
   );
   const unnamedScores = calculateScores(answeredRuns);
@@ -46,12 +46,19 @@ async function storeScores(sessionId: string, revealedRunIds: string[]): Promise
   return scores;
 }
 
-/** Scores closed quiz runs, then shows their correct choices and the leaderboard to the room. */
-export async function revealQuizRuns(sessionId: string, runIds: string[]): Promise<void> {
+/** Scores closed quiz runs and updates the leaderboard. `mustReveal` shows the correct choices. */
+export async function scoreQuizRuns(
+  sessionId: string,
+  runIds: string[],
+  { mustReveal }: { mustReveal: boolean },
+): Promise<void> {
   const scores = await storeScores(sessionId, runIds);
   await getAdminFirestore().runTransaction(async (transaction) => {
     const session = await getDocument(sessionSchema, getSessionPath(sessionId), transaction);
-    const runs = await Promise.all(runIds.map((runId) => getRun(sessionId, runId, transaction)));
+    const revealedRunIds = mustReveal ? runIds : [];
+    const runs = await Promise.all(
+      revealedRunIds.map((runId) => getRun(sessionId, runId, transaction)),
+    );
     const revealedRuns = runs.map((run) => ({
       ...run,
       isRevealed: true,
