@@ -35,10 +35,11 @@ function useSessionFollowing(recording: LocalRecording) {
   const { data: session, isFromCache } = useLiveDocument(path, sessionProgressSchema);
 
   useEffect(() => {
-    if (session && !isFromCache && remoteSessionId !== sessionId) {
+    // The last slide of an ended session is not logged: this phone may have moved on offline.
+    if (session?.status === 'ended') void controller.finishRecording(sessionId);
+    else if (session && !isFromCache && remoteSessionId !== sessionId) {
       controller.logSlide(sessionId, session.currentSlide);
     }
-    if (session?.status === 'ended') void controller.finishRecording(sessionId);
   }, [controller, sessionId, session, isFromCache, remoteSessionId]);
 }
 
