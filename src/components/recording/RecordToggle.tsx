@@ -30,12 +30,12 @@ export function RecordToggle({ session, slideIndex }: RecordToggleProps) {
   const recording = useOpenRecording(session.id);
   const notice = useRecorderNotice();
   const [refusal, setRefusal] = useState<RecorderDialogKind | null>(null);
-  const [sheetState, setSheetState] = useState<'open' | 'closing' | 'hidden'>('hidden');
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   useRemoteSlideLogging(session.id, slideIndex);
 
   const isOwnNotice = notice?.sessionId === session.id;
   const dialogKind = refusal ?? (isOwnNotice && notice.kind !== 'limitNear' ? notice.kind : null);
-  if (sheetState === 'open' && (dialogKind !== null || !recording)) setSheetState('closing');
+  if (isSheetVisible && (dialogKind !== null || !recording)) setIsSheetVisible(false);
 
   async function startCapture() {
     if (!session.canRecord) return setRefusal('proRequired');
@@ -62,25 +62,19 @@ export function RecordToggle({ session, slideIndex }: RecordToggleProps) {
   return (
     <>
       {recording ? (
-        <OpenRecordingPill recording={recording} onPress={() => setSheetState('open')} />
+        <OpenRecordingPill recording={recording} onPress={() => setIsSheetVisible(true)} />
       ) : (
         <StartRecordingPill onPress={handleStart} />
       )}
       <RecorderSheet
         recording={recording}
-        isVisible={sheetState === 'open'}
-        onClose={() => setSheetState('closing')}
-        onHidden={() => setSheetState('hidden')}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
         onPause={() => void controller.pauseCapture()}
         onResume={handleStart}
         onFinish={() => void controller.finishRecording(session.id)}
       />
-      {/* iOS shows one modal at a time, so the dialog waits for the sheet. */}
-      <RecorderDialog
-        kind={sheetState === 'hidden' ? dialogKind : null}
-        onClose={closeDialog}
-        onConfirm={handleDialogAction}
-      />
+      <RecorderDialog kind={dialogKind} onClose={closeDialog} onConfirm={handleDialogAction} />
     </>
   );
 }

@@ -32,6 +32,7 @@ export function RecorderDialog({ kind, onClose, onConfirm }: RecorderDialogProps
   return (
     <ConfirmationDialog
       isVisible={kind !== null}
+      waitsForOtherModals
       title={t(`notices.${shownKind}.title`)}
       message={t(`notices.${shownKind}.message`, { minutes })}
       confirmLabel={t(`notices.${shownKind}.action`)}

@@ -8,7 +8,6 @@ import { Button } from '../../components/Button';
 import { SlideImage } from '../../components/SlideImage';
 import { ColorSchemeProvider } from '../../contexts/ColorSchemeProvider';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useLocalRecordings } from '../../hooks/useLocalRecordings';
 import { useVideoUrlQuery } from '../../hooks/useRecordings';
 import { fixedColors, palettes, radius, space, type Palette } from '../../styles/designTokens';
 import { useThemedStyles } from '../../styles/useThemedStyles';
@@ -24,7 +23,6 @@ export function VideoSurface({ videoPath, posterUrl, playback }: VideoSurfacePro
   const { t } = useTranslation(['recording', 'common']);
   const styles = useThemedStyles(createStyles);
   const isOnline = useIsOnline();
-  const isCapturing = useLocalRecordings().some(({ phase }) => phase === 'capturing');
   const urlQuery = useVideoUrlQuery(videoPath);
   const source = useMemo(() => ({ uri: urlQuery.data }), [urlQuery.data]);
   const [hasPlayerFailed, setHasPlayerFailed] = useState(false);
@@ -44,9 +42,6 @@ export function VideoSurface({ videoPath, posterUrl, playback }: VideoSurfacePro
           {...playback.videoProps}
           source={source}
           resizeMode="contain"
-          ignoreSilentSwitch="ignore"
-          // The player would otherwise take the iOS audio session from the recorder.
-          disableAudioSessionManagement={isCapturing}
           onError={() => setHasPlayerFailed(true)}
           style={styles.video}
           testID="recording-video"
