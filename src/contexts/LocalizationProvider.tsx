@@ -28,6 +28,6 @@ export function LocalizationProvider({ language, children }: LocalizationProvide
   );
 }
 
-export function useLocalization() {
+export function useLocaleSettings() {
   return useRequiredContext(LocalizationContext, 'LocalizationProvider');
 }

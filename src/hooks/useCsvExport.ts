@@ -2,7 +2,7 @@ import { exportCsvOperation, type CsvKind } from '@cuelight/domain/operations/su
 import { useMutation } from '@tanstack/react-query';
 
 import { useDependencies } from '../contexts/DependenciesProvider';
-import { useLocalization } from '../contexts/LocalizationProvider';
+import { useLocaleSettings } from '../contexts/LocalizationProvider';
 import { getAccountDirectories } from '../services/accountDirectories';
 import { callOperation } from '../services/callOperation';
 import { useCurrentUser } from './useCurrentUser';
@@ -14,7 +14,7 @@ const EXPORT_TIMEOUT_MS = 120_000;
 export function useCsvExportMutation(sessionId: string | null) {
   const { firebase, fileSystem, shareSheet } = useDependencies();
   const { uid } = useCurrentUser();
-  const { language } = useLocalization();
+  const { language } = useLocaleSettings();
   return useMutation({
     mutationFn: async (kind: CsvKind) => {
       const { fileName, content } = await callOperation(

@@ -1,6 +1,6 @@
-import { useLocalization } from '../contexts/LocalizationProvider';
+import { useLocaleSettings } from '../contexts/LocalizationProvider';
 import type { Formatters } from '../localization/formatters';
 
 export function useFormatters(): Formatters {
-  return useLocalization().formatters;
+  return useLocaleSettings().formatters;
 }

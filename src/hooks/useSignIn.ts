@@ -8,7 +8,7 @@ import { signInWithCustomToken, signInWithEmailAndPassword, signOut } from 'fire
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '../contexts/DependenciesProvider';
-import { useLocalization } from '../contexts/LocalizationProvider';
+import { useLocaleSettings } from '../contexts/LocalizationProvider';
 import { useToast } from '../contexts/ToastProvider';
 import {
   changePassword,
@@ -32,7 +32,7 @@ export function usePasswordSignInMutation() {
 export function useSignUpMutation() {
   const { t } = useTranslation('signIn');
   const { auth } = useDependencies().firebase;
-  const { language } = useLocalization();
+  const { language } = useLocaleSettings();
   const showToast = useToast();
   return useMutation({
     mutationFn: (credentials: Credentials) => signUp(auth, credentials),
@@ -47,7 +47,7 @@ export function useSignUpMutation() {
 
 export function usePasswordResetMutation() {
   const { auth } = useDependencies().firebase;
-  const { language } = useLocalization();
+  const { language } = useLocaleSettings();
   return useMutation({
     mutationFn: (email: string) => requestPasswordReset(auth, email, language),
   });
@@ -60,7 +60,7 @@ export function useChangePasswordMutation() {
 
 export function useSendSignInCodeMutation() {
   const { functions } = useDependencies().firebase;
-  const { language } = useLocalization();
+  const { language } = useLocaleSettings();
   return useMutation({
     mutationFn: (email: string) =>
       callOperation(functions, sendSignInCodeOperation, { email, language }),

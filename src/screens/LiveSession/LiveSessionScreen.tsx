@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { LoadingOrError } from '../../components/LoadingOrError';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { StatusPlaceholder } from '../../components/StatusPlaceholder';
@@ -35,11 +36,7 @@ function LiveSession({ sessionId }: { sessionId: string }) {
     const failure = error ?? (connectionStatus === 'reconnecting' && createUnreachableError());
     return (
       <Screen header={<ScreenHeader />}>
-        {failure ? (
-          <StatusPlaceholder status="error" error={failure} onRetry={retry} />
-        ) : (
-          <StatusPlaceholder status="loading" layout="detail" />
-        )}
+        <LoadingOrError error={failure} onRetry={retry} layout="detail" />
       </Screen>
     );
   }

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
 /** Long enough for a second tap to land on the row that was aimed at. */
-export const ORDER_RELEASE_DELAY_MS = 1_500;
+const ORDER_RELEASE_DELAY_MS = 1_500;
 
 /**
  * Keeps a live list from moving under a finger. While it is touched, and briefly afterwards, items

@@ -1,4 +1,3 @@
-import { getPageUrl } from '@cuelight/domain/links';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,11 +6,10 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
+import { LegalLinks } from '../../components/LegalLinks';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useDependencies } from '../../contexts/DependenciesProvider';
-import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useProProductsQuery } from '../../hooks/usePurchases';
 import type { PaywallReason } from '../../navigation/routes';
 import { space } from '../../styles/designTokens';
@@ -21,8 +19,6 @@ import { useCheckout } from './useCheckout';
 
 export function ProOffer({ reason }: { reason: PaywallReason | undefined }) {
   const { t } = useTranslation(['account', 'common']);
-  const { webUrl } = useDependencies();
-  const openUrl = useOpenUrl();
   const checkout = useCheckout();
   const products = useProProductsQuery();
   const [selectedProductId, setSelectedProductId] = useState<string>();
@@ -122,22 +118,7 @@ export function ProOffer({ reason }: { reason: PaywallReason | undefined }) {
           onSelect={setSelectedProductId}
         />
       )}
-      <View>
-        <AppText variant="caption" color="mutedText" align="center">
-          {t('paywall.renewalTerms')}
-        </AppText>
-        <View style={styles.links}>
-          {(['terms', 'privacy'] as const).map((page) => (
-            <Button
-              key={page}
-              variant="text"
-              size="small"
-              label={t(page)}
-              onPress={() => openUrl(getPageUrl(webUrl, page))}
-            />
-          ))}
-        </View>
-      </View>
+      <LegalLinks notice={t('paywall.renewalTerms')} getLabel={(page) => t(page)} />
     </Screen>
   );
 }
@@ -147,5 +128,4 @@ const styles = StyleSheet.create({
   // Keeps the prices beside the button on a tall screen, and adds no gap on a short one.
   spacer: { flexGrow: 1, marginTop: -space.lg },
   brand: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.sm },
 });

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
-import { CircularProgress } from 'react-native-circular-progress';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
+import { ProgressRing } from '../../components/ProgressRing';
 import {
   STAGE_APPEARANCES,
   useRecordingStage,
@@ -13,7 +13,6 @@ import {
 } from '../../components/recording/recordingStage';
 import { usePalette } from '../../contexts/ColorSchemeProvider';
 import { useRecordingServices } from '../../contexts/RecordingProvider';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useUploadState } from '../../hooks/useLocalRecordings';
 import { useRetryRecordingMutation } from '../../hooks/useRecordings';
 import { useAppNavigation } from '../../navigation/routes';
@@ -35,35 +34,10 @@ function isFailedStage(stage: RecordingStage): boolean {
 
 function UploadProgress({ recordingId }: { recordingId: string }) {
   const { t } = useTranslation('recording');
-  const palette = usePalette();
-  const { formatPercentage } = useFormatters();
   const upload = useUploadState(recordingId);
   const percentage = upload?.status === 'sending' ? Math.floor(upload.fraction * 100) : 0;
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('status.uploading')}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percentage}
-    >
-      <CircularProgress
-        size={SYMBOL_SIZE}
-        width={6}
-        fill={percentage}
-        rotation={0}
-        lineCap="round"
-        tintColor={palette.accent}
-        backgroundColor={palette.line}
-      >
-        {() => (
-          <AppText variant="bodyBold" isTabular maxFontSizeMultiplier={1.2}>
-            {formatPercentage(percentage)}
-          </AppText>
-        )}
-      </CircularProgress>
-    </View>
+    <ProgressRing percentage={percentage} size="small" accessibilityLabel={t('status.uploading')} />
   );
 }
 
@@ -120,7 +94,7 @@ export function PendingRecording({ recording }: { recording: RecordingOverview }
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
-        <Card variant="filled" aria-live="polite" style={styles.stage}>
+        <Card variant="filled" aria-live="polite" collapsable={false} style={styles.stage}>
           <StageSymbol recording={recording} stage={stage} />
           <View style={styles.stageText}>
             <AppText variant="heading" align="center">

@@ -7,7 +7,7 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { usePalette } from '../../contexts/ColorSchemeProvider';
-import { useLocalization } from '../../contexts/LocalizationProvider';
+import { useLocaleSettings } from '../../contexts/LocalizationProvider';
 import { useFormatters } from '../../hooks/useFormatters';
 import { radius, sizes, space, type Palette } from '../../styles/designTokens';
 import { useThemedStyles } from '../../styles/useThemedStyles';
@@ -56,7 +56,7 @@ function ScrubBar({ playback }: { playback: Playback }) {
 export function PlaybackControls({ playback }: { playback: Playback }) {
   const { t } = useTranslation('recording');
   const styles = useThemedStyles(createStyles);
-  const rate = playback.rate.toLocaleString(useLocalization().language);
+  const rate = playback.rate.toLocaleString(useLocaleSettings().language);
   const { isPlaying, positionMs, seekTo } = playback;
   return (
     <View>

@@ -1,22 +1,18 @@
 import { emailSchema } from '@cuelight/domain/fields';
-import { getPageUrl } from '@cuelight/domain/links';
 import { newPasswordSchema } from '@cuelight/domain/operations/signIn';
 import { MIN_PASSWORD_LENGTH } from '@cuelight/domain/signIn';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { InlineError } from '../../components/InlineError';
+import { LegalLinks } from '../../components/LegalLinks';
 import { EMAIL_INPUT_PROPS } from '../../components/signIn/emailInputProps';
 import { SignInLayout } from '../../components/signIn/SignInLayout';
-import { useDependencies } from '../../contexts/DependenciesProvider';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useSignUpMutation } from '../../hooks/useSignIn';
 import type { SignInScreenProps } from '../../navigation/routes';
 import { getFailureCode, type FailureCode } from '../../services/errorCodes';
@@ -46,7 +42,9 @@ export function SignUpScreen({ route }: SignInScreenProps<'SignUp'>) {
     <SignInLayout
       title={t('signUp.title')}
       subtitle={t('signUp.subtitle')}
-      footnote={<LegalLinks />}
+      footnote={
+        <LegalLinks notice={t('signUp.agreement')} getLabel={(page) => t(`signUp.${page}`)} />
+      }
     >
       <FormTextField
         {...EMAIL_INPUT_PROPS}
@@ -76,31 +74,3 @@ export function SignUpScreen({ route }: SignInScreenProps<'SignUp'>) {
     </SignInLayout>
   );
 }
-
-function LegalLinks() {
-  const { t } = useTranslation('signIn');
-  const { webUrl } = useDependencies();
-  const openUrl = useOpenUrl();
-  return (
-    <>
-      <AppText variant="caption" color="mutedText" align="center">
-        {t('signUp.agreement')}
-      </AppText>
-      <View style={styles.links}>
-        {(['terms', 'privacy'] as const).map((page) => (
-          <Button
-            key={page}
-            variant="text"
-            size="small"
-            label={t(`signUp.${page}`)}
-            onPress={() => openUrl(getPageUrl(webUrl, page))}
-          />
-        ))}
-      </View>
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-});

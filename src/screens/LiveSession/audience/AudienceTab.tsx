@@ -7,8 +7,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ListRow } from '../../../components/ListRow';
+import { LoadingOrError } from '../../../components/LoadingOrError';
 import { StatusPill } from '../../../components/StatusPill';
-import { StatusPlaceholder } from '../../../components/StatusPlaceholder';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNamedParticipants } from '../../../hooks/useParticipants';
 import { useHasDeadlinePassed } from '../../../hooks/useServerTime';
@@ -39,11 +39,7 @@ export const AudienceTab = memo(function AudienceTab({ sessionId }: { sessionId:
         />
       );
     }
-    return list.error ? (
-      <StatusPlaceholder status="error" error={list.error} onRetry={list.retry} />
-    ) : (
-      <StatusPlaceholder status="loading" />
-    );
+    return <LoadingOrError error={list.error} onRetry={list.retry} />;
   }
 
   return (

@@ -9,7 +9,7 @@ import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { InlineError } from '../../../components/InlineError';
-import { StatusPlaceholder } from '../../../components/StatusPlaceholder';
+import { LoadingOrError } from '../../../components/LoadingOrError';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useOperationMutation } from '../../../hooks/useOperationMutation';
 import { useOpenAnswers } from '../../../hooks/usePollRuns';
@@ -76,11 +76,7 @@ function AnswerList({ sessionId, runId }: RunReference) {
   const { items, touchProps, dragProps } = useStableOrder(answers.items ?? NO_ANSWERS);
 
   if (!answers.items) {
-    return answers.error ? (
-      <StatusPlaceholder status="error" error={answers.error} onRetry={answers.retry} />
-    ) : (
-      <StatusPlaceholder status="loading" />
-    );
+    return <LoadingOrError error={answers.error} onRetry={answers.retry} />;
   }
   return (
     <FlatList

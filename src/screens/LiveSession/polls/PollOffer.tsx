@@ -20,7 +20,7 @@ export function PollOffer({ poll, controls, onOpen }: PollOfferProps) {
   const heading = t(poll.afterSlideIndex === null ? 'polls.upNext' : 'polls.forThisSlide');
 
   return (
-    <Card variant="tinted" aria-live="polite" style={styles.card}>
+    <Card variant="tinted" aria-live="polite" collapsable={false} style={styles.card}>
       <View style={styles.text}>
         <AppText variant="label" color="accent" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {controls.isOffline ? t('polls.needsConnection') : heading}

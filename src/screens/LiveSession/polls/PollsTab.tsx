@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { LoadingOrError } from '../../../components/LoadingOrError';
 import { Leaderboard } from '../../../components/pollResults/Leaderboard';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { StatusPlaceholder } from '../../../components/StatusPlaceholder';
 import type { SubscriptionResult } from '../../../hooks/useSubscription';
 import { useAppNavigation } from '../../../navigation/routes';
 import { space, type Palette } from '../../../styles/designTokens';
@@ -62,11 +62,7 @@ export function PollsTab({
         />
       );
     }
-    return polls.error ? (
-      <StatusPlaceholder status="error" error={polls.error} onRetry={polls.retry} />
-    ) : (
-      <StatusPlaceholder status="loading" />
-    );
+    return <LoadingOrError error={polls.error} onRetry={polls.retry} />;
   }
 
   return (

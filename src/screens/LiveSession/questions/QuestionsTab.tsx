@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '../../../components/ChipGroup';
-import { StatusPlaceholder } from '../../../components/StatusPlaceholder';
+import { LoadingOrError } from '../../../components/LoadingOrError';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -32,11 +32,7 @@ export function QuestionsTab({ session, questions, isReconnecting }: QuestionsTa
   const allQuestions = questions.data;
 
   if (!allQuestions) {
-    return questions.error ? (
-      <StatusPlaceholder status="error" error={questions.error} onRetry={questions.retry} />
-    ) : (
-      <StatusPlaceholder status="loading" />
-    );
+    return <LoadingOrError error={questions.error} onRetry={questions.retry} />;
   }
 
   const moderationOptions = (['held', 'reported', 'hidden'] as const).flatMap((value) => {
