@@ -5,10 +5,29 @@ import type * as z from 'zod';
 import { getAdminFirestore } from './firebaseAdmin';
 
 /** The gRPC status codes that Firestore writes fail with. */
-export const FIRESTORE_STATUS = { notFound: 5, alreadyExists: 6, failedPrecondition: 9 } as const;
+export const FIRESTORE_STATUS = {
+  invalidArgument: 3,
+  notFound: 5,
+  alreadyExists: 6,
+  failedPrecondition: 9,
+  aborted: 10,
+} as const;
 
 export function hasFirestoreStatus(error: unknown, ...statuses: number[]): boolean {
   return error instanceof Error && 'code' in error && statuses.includes(Number(error.code));
+}
+
+/**
+ * When contention aborts a transaction during a query, the SDK repeats the query in the closed
+ * transaction and fails with a status that it does not retry. `aborted` restarts the transaction.
+ */
+function abortClosedTransaction(error: unknown): never {
+  const isClosed =
+    hasFirestoreStatus(error, FIRESTORE_STATUS.invalidArgument) &&
+    String(error).includes('Transaction is invalid or closed');
+  if (!isClosed) throw error;
+  const abortError = new Error('Transaction was closed during a query', { cause: error });
+  throw Object.assign(abortError, { code: FIRESTORE_STATUS.aborted });
 }
 
 export function parseSnapshot<Schema extends z.ZodType>(
@@ -57,13 +76,17 @@ export async function queryDocuments<Schema extends z.ZodType>(
   query: Query,
   transaction?: Transaction,
 ): Promise<z.output<Schema>[]> {
-  const snapshot = await (transaction ? transaction.get(query) : query.get());
+  const snapshot = await (transaction
+    ? transaction.get(query).catch(abortClosedTransaction)
+    : query.get());
   return snapshot.docs.map((document) => parseSnapshot(schema, document));
 }
 
 export async function countDocuments(query: Query, transaction?: Transaction): Promise<number> {
   const countQuery = query.count();
-  const snapshot = await (transaction ? transaction.get(countQuery) : countQuery.get());
+  const snapshot = await (transaction
+    ? transaction.get(countQuery).catch(abortClosedTransaction)
+    : countQuery.get());
   return snapshot.data().count;
 }
 

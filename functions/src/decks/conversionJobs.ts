@@ -42,12 +42,10 @@ export function findJob(jobId: string, transaction: Transaction): Promise<Conver
   return findDocument(conversionJobSchema, getJobCollection().doc(jobId).path, transaction);
 }
 
-export async function findJobOfDeck(
-  deckId: string,
-  transaction?: Transaction,
-): Promise<ConversionJob | null> {
+/** A job is created and deleted together with a write to its deck, so locking the deck is enough. */
+export async function findJobOfDeck(deckId: string): Promise<ConversionJob | null> {
   const query = getJobCollection().where('deckId', '==', deckId);
-  const [job] = await queryDocuments(conversionJobSchema, query, transaction);
+  const [job] = await queryDocuments(conversionJobSchema, query);
   return job ?? null;
 }
 

@@ -112,6 +112,7 @@ describe("a deleted deck's slides", () => {
     const recordingId = createId();
     await presenter.call(submitRecordingOperation, {
       recordingId,
+      recordedAtMs: Date.now(),
       sessionId: session.sessionId,
       segments: [{ byteCount: 10, durationMs: 1000, slideTimeline: [{ index: 0, atMs: 0 }] }],
     });

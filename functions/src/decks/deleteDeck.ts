@@ -11,7 +11,7 @@ import { deletePollSetDocuments } from './pollSets';
 import { releaseUnpinnedRevisions, retireRevision } from './revisionPins';
 
 async function deleteDeckDocuments(transaction: Transaction, deck: Deck): Promise<void> {
-  const job = await findJobOfDeck(deck.id, transaction);
+  const job = await findJobOfDeck(deck.id);
   const pollSet = await findDocument(pollSetSchema, getPollSetPath(deck.id), transaction);
   if (pollSet) await deletePollSetDocuments(transaction, pollSet);
   deleteJob(transaction, job);
@@ -26,7 +26,7 @@ export async function discardImport(transaction: Transaction, deck: Deck): Promi
     await deleteDeckDocuments(transaction, deck);
     return;
   }
-  deleteJob(transaction, await findJobOfDeck(deck.id, transaction));
+  deleteJob(transaction, await findJobOfDeck(deck.id));
   retireRevision(transaction, deck, deck.pendingRevision?.id);
   transaction.update(getAdminFirestore().doc(getDeckPath(deck.id)), { pendingRevision: null });
 }

@@ -122,7 +122,7 @@ export const replaceDeckFile = implementOperation(
     await getAdminFirestore().runTransaction(async (transaction) => {
       const deck = await getOwnedDocument(deckSchema, getDeckPath(deckId), ownerId, transaction);
       assertFileSizeAllowed(fileSize, await getPlanLimits(ownerId, transaction));
-      deleteJob(transaction, await findJobOfDeck(deckId, transaction));
+      deleteJob(transaction, await findJobOfDeck(deckId));
       retireRevision(transaction, deck, deck.pendingRevision?.id);
       updateImportState(transaction, deck, revision);
     });

@@ -52,16 +52,13 @@ export async function getSessionByCode(code: string | null): Promise<Session> {
   return session;
 }
 
-export async function findLiveSession(
-  pollSetId: string,
-  transaction?: Transaction,
-): Promise<Session | null> {
+export async function findLiveSession(pollSetId: string): Promise<Session | null> {
   const query = getAdminFirestore()
     .collection('sessions')
     .where('pollSetId', '==', pollSetId)
     .where('status', '==', 'live')
     .limit(1);
-  const [session] = await queryDocuments(sessionSchema, query, transaction);
+  const [session] = await queryDocuments(sessionSchema, query);
   return session ?? null;
 }
 

@@ -75,7 +75,8 @@ async function createSession(transaction: Transaction, input: StartSessionInput,
     ownerId,
     transaction,
   );
-  const liveSession = await findLiveSession(pollSetId, transaction);
+  // Concurrent starts conflict on the poll set, so this query needs no lock on `sessions`.
+  const liveSession = await findLiveSession(pollSetId);
   if (liveSession) return { sessionId: liveSession.id, code: liveSession.code };
 
   const isSurvey = mode === 'survey';
