@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ColorSchemeProvider } from '../contexts/ColorSchemeProvider';
@@ -26,8 +26,14 @@ export function Toast({
   const insets = useSafeAreaInsets();
   return (
     <ColorSchemeProvider scheme="dark">
-      <View style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-        <View style={[styles.toast, !action && styles.untouchable]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+        <View
+          style={[
+            styles.toast,
+            !action && styles.untouchable,
+            { marginBottom: insets.bottom + BOTTOM_OFFSET },
+          ]}
+        >
           {isError && <Icon name="alert-circle-outline" size={20} color="danger" />}
           <AppText style={styles.message}>{message}</AppText>
           {action && (
@@ -41,7 +47,7 @@ export function Toast({
             />
           )}
         </View>
-      </View>
+      </KeyboardAvoidingView>
     </ColorSchemeProvider>
   );
 }
@@ -49,9 +55,12 @@ export function Toast({
 const styles = StyleSheet.create({
   layer: {
     position: 'absolute',
+    top: 0,
+    bottom: 0,
     left: space.lg,
     right: space.lg,
     alignItems: 'center',
+    justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
   toast: {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { useIosAnnouncement } from '../../../hooks/useIosAnnouncement';
 import { radius, space } from '../../../styles/designTokens';
 import { OpenPollButton } from './OpenPollButton';
 import type { PollControls } from './usePollControls';
@@ -18,6 +19,7 @@ interface PollOfferProps {
 export function PollOffer({ poll, controls, onOpen }: PollOfferProps) {
   const { t } = useTranslation('remote');
   const heading = t(poll.afterSlideIndex === null ? 'polls.upNext' : 'polls.forThisSlide');
+  useIosAnnouncement(`${heading}: ${poll.question}`);
 
   return (
     <Card variant="tinted" aria-live="polite" collapsable={false} style={styles.card}>

@@ -7,6 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { SlideImage } from '../../../components/SlideImage';
 import { Touchable } from '../../../components/Touchable';
 import type { CachedSlides } from '../../../hooks/useCachedSlides';
+import { useIosAnnouncement } from '../../../hooks/useIosAnnouncement';
 import { sizes, space } from '../../../styles/designTokens';
 import { ElapsedTime } from '../ElapsedTime';
 
@@ -33,6 +34,8 @@ export function SlideInfoRow({
   const nextSlide = deck.slides?.[slideIndex + 1];
   const notes = deck.slides?.[slideIndex]?.speakerNotes ?? '';
   const isLastSlide = slideIndex === session.pageCount - 1;
+  const counterText = `${slideIndex + 1} / ${session.pageCount}`;
+  useIosAnnouncement(counterText);
 
   return (
     <View style={styles.row}>
@@ -58,7 +61,7 @@ export function SlideInfoRow({
             maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
             isTabular
           >
-            {`${slideIndex + 1} / ${session.pageCount}`}
+            {counterText}
           </AppText>
           <ElapsedTime startedAt={session.startedAt} />
         </View>
