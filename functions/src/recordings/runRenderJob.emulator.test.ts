@@ -4,12 +4,14 @@ import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { getAudioSegmentPath, getImageFilePath } from '@cuelight/domain/mediaPaths';
-import { deleteDeckOperation } from '@cuelight/domain/operations/decks';
+import { deleteDeckOperation, finishDeckUploadOperation } from '@cuelight/domain/operations/decks';
 import { requestRenderOperation } from '@cuelight/domain/operations/recordings';
 import { endSessionOperation } from '@cuelight/domain/operations/sessions';
 import { getRecordingPath } from '@cuelight/domain/recordings';
 import { assert, describe, expect, it, onTestFinished } from 'vitest';
 import { waitUntil } from '../../../dev/waitUntil';
+import { createPdfDeck } from '../../../test/support/conversionFixtures';
+import { uploadSource, waitForConversion } from '../../../test/support/deckImports';
 import { createPoll, createPollSet } from '../../../test/support/polls';
 import { createPresenter } from '../../../test/support/presenters';
 import { identifySlides, readAudio } from '../../../test/support/recordingMedia';
@@ -82,6 +84,21 @@ describe('rendering', () => {
     const { sessionId } = session;
     await presenter.call(endSessionOperation, { sessionId, hasPendingRecording: true });
     await presenter.call(deleteDeckOperation, { deckId: deck.deckId });
+
+    const recording = await createRenderedRecording(presenter, session, TWO_SLIDES);
+
+    expect(await identifySlides(getVideoUrl(recording), slideImages, [1_900, 2_100])).toEqual([
+      0, 2,
+    ]);
+  });
+
+  it('shows the slides of the talk when the deck was replaced before the audio arrived', async () => {
+    const { presenter, deck, session } = await startRecordableSession();
+    const slideImages = await fetchSlideImages(deck);
+    await presenter.call(endSessionOperation, { ...session, hasPendingRecording: true });
+    const replacement = await uploadSource(presenter, await createPdfDeck(['New']), deck.deckId);
+    await presenter.call(finishDeckUploadOperation, replacement);
+    expect(await waitForConversion(deck.deckId)).toMatchObject({ pageCount: 1 });
 
     const recording = await createRenderedRecording(presenter, session, TWO_SLIDES);
 
