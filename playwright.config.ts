@@ -9,7 +9,7 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'test/screenshots',
       timeout: 600_000,
-      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+      use: { deviceScaleFactor: 2 },
     },
   ],
   globalSetup: './test/support/assertStackIsRunning.ts',
@@ -22,6 +22,8 @@ export default defineConfig({
     baseURL: testStack.webUrl,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
+    // Animation frames are drawn in software. wholeRoom.spec.ts covers the default setting.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {
@@ -31,6 +33,9 @@ export default defineConfig({
         `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${testStack.host}`,
         '--disable-background-networking',
         '--disable-quic',
+        // Without a GPU, plain software compositing costs less than an emulated one.
+        '--disable-gpu',
+        '--disable-software-rasterizer',
         // A microphone that produces a tone. Each context grants or denies the permission.
         '--use-fake-device-for-media-stream',
       ],

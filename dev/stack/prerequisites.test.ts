@@ -2,7 +2,11 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { assertEmulatorPrerequisites, listMissingOptionalPrograms } from './prerequisites';
+import {
+  assertEmulatorPrerequisites,
+  findChromium,
+  listMissingOptionalPrograms,
+} from './prerequisites';
 
 async function stubProgramsOnPath(programNames: string[]): Promise<void> {
   const directory = await mkdtemp(path.join(tmpdir(), 'cuelight-path-'));
@@ -10,6 +14,7 @@ async function stubProgramsOnPath(programNames: string[]): Promise<void> {
     await writeFile(path.join(directory, name), '#!/bin/sh\n', { mode: 0o755 });
   }
   vi.stubEnv('PATH', directory);
+  vi.stubEnv('CHROMIUM_PATH', undefined);
   onTestFinished(async () => {
     vi.unstubAllEnvs();
     await rm(directory, { recursive: true });
@@ -39,5 +44,17 @@ describe('listMissingOptionalPrograms', () => {
     expect(listMissingOptionalPrograms()).toEqual([
       'LibreOffice is missing: PPTX and KEY files will not convert.',
     ]);
+  });
+});
+
+describe('findChromium', () => {
+  it('prefers the headless shell', async () => {
+    await stubProgramsOnPath(['chromium', 'chromium-headless-shell']);
+    expect(path.basename(findChromium())).toBe('chromium-headless-shell');
+  });
+
+  it('falls back to the full browser', async () => {
+    await stubProgramsOnPath(['chromium']);
+    expect(path.basename(findChromium())).toBe('chromium');
   });
 });

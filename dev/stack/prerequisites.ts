@@ -3,7 +3,12 @@ import which from 'which';
 
 const MIN_FIREBASE_CLI_VERSION = '14.27.0';
 
-const MACOS_CHROME_PATHS = [
+// In order of preference. The headless shell has no browser UI to start for each context.
+const CHROMIUM_PROGRAMS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
   '/Applications/Chromium.app/Contents/MacOS/Chromium',
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
@@ -35,9 +40,7 @@ export function listMissingOptionalPrograms(): string[] {
 }
 
 export function findChromium(): string {
-  const chromiumPath =
-    process.env.CHROMIUM_PATH ??
-    findProgram('chromium', 'chromium-browser', 'google-chrome', ...MACOS_CHROME_PATHS);
+  const chromiumPath = process.env.CHROMIUM_PATH ?? findProgram(...CHROMIUM_PROGRAMS);
   if (!chromiumPath) {
     throw new Error('Chromium is missing: put `chromium` on PATH, or set CHROMIUM_PATH.');
   }

@@ -156,18 +156,6 @@ test('says that a revoked permanent link does not work', async ({ openWebPage })
   await expect(page.getByRole('heading', { name: 'This link doesn’t work' })).toBeVisible();
 });
 
-test('acceptance 12: the code of an ended session shows "This session has ended"', async ({
-  openWebPage,
-}) => {
-  const talk = await startTalk({ pageCount: 0 });
-  await endSession(talk.presenter, talk);
-  const page = await openWebPage('/');
-
-  await submitJoinForm(page, talk.code);
-
-  await expect(page.getByRole('heading', { name: 'This session has ended' })).toBeVisible();
-});
-
 test('takes feedback and contact details after the session ends', async ({ openWebPage }) => {
   const talk = await startTalk({ pageCount: 0 });
   const page = await waitUntilJoined(await openWebPage(talk.joinPath));

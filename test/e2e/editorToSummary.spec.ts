@@ -1,3 +1,4 @@
+import type { Locator, Page } from '@playwright/test';
 import { parse } from 'csv-parse/sync';
 import { readFile } from 'node:fs/promises';
 import {
@@ -9,8 +10,8 @@ import {
   submitLeadForm,
   waitUntilJoined,
 } from '../support/audiencePage';
-import { expect, test } from '../support/browser/fixtures';
-import { addPollToSet } from '../support/browser/pollEditor';
+import { expect, test, type Fixtures } from '../support/browser/fixtures';
+import { addPollToSet, type PollInput } from '../support/browser/pollEditor';
 import { createPollSet } from '../support/polls';
 import { createPresenter } from '../support/presenters';
 import {
@@ -23,9 +24,11 @@ import {
 } from '../support/remotePage';
 import { getRemoteRoute, startTalk } from '../support/talks';
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
 
-async function createPollsInEditor(openApp, polls) {
+async function createPollsInEditor(openApp: Fixtures['openApp'], polls: PollInput[]) {
   const presenter = await createPresenter({ plan: 'pro' });
   const route = { name: 'PollSet', params: { pollSetId: await createPollSet(presenter) } };
   const app = await openApp(presenter, { route });
@@ -33,16 +36,16 @@ async function createPollsInEditor(openApp, polls) {
   return app;
 }
 
-async function openLink(app, openWebPage) {
+async function openJoinLink(app: Page, openWebPage: Fixtures['openWebPage']): Promise<Page> {
   return openWebPage(`/j/${await readJoinCode(await waitForRemote(app))}`);
 }
 
-async function openSummary(app) {
+async function openSummary(app: Page): Promise<Locator> {
   await endSessionOnRemote(app);
   return app.getByTestId('summary-screen');
 }
 
-async function downloadCsv(app, kindName) {
+async function downloadCsv(app: Page, kindName: string) {
   await pressButton(app, 'Export CSV');
   const download = app.waitForEvent('download');
   await app.getByRole('button', { name: new RegExp(`^${kindName}`) }).click();
@@ -58,7 +61,7 @@ test('a rating and a word cloud go from the editor to the summary', async ({
     { type: 'open', question: 'One word for it?', isWordCloud: true },
   ]);
   await pressButton(app, 'Start session');
-  const participant = await waitUntilJoined(await openLink(app, openWebPage));
+  const participant = await waitUntilJoined(await openJoinLink(app, openWebPage));
 
   await openPollOnRemote(app, 'How was the sprint?');
   await sendChoices(participant, '4 stars');
@@ -86,7 +89,7 @@ test("a quiz gives each student's answer and score in the summary and the CSV", 
   await pressButton(app, 'Session options');
   await app.getByRole('radio', { name: 'Student ID' }).click();
   await pressButton(app, 'Go live');
-  const participant = await openLink(app, openWebPage);
+  const participant = await openJoinLink(app, openWebPage);
   await participant.getByRole('textbox', { name: 'Student ID' }).fill('S-4021');
   await pressButton(participant, 'Join');
   await waitUntilJoined(participant);
@@ -115,7 +118,7 @@ test('a survey goes from the editor to the summary', async ({ openApp, openWebPa
   await pressButton(app, 'Session options');
   await app.getByRole('radio', { name: /Self-paced survey/ }).click();
   await pressButton(app, 'Open survey');
-  const participant = await waitUntilJoined(await openLink(app, openWebPage));
+  const participant = await waitUntilJoined(await openJoinLink(app, openWebPage));
 
   await sendChoices(participant, 'True');
   await expectAnswerAccepted(participant);
@@ -133,7 +136,7 @@ test("a reaction shows in the room's engagement and on its slide in the summary"
 }) => {
   const talk = await startTalk();
   const app = await openApp(talk.presenter, { route: getRemoteRoute(talk) });
-  const participant = await waitUntilJoined(await openLink(app, openWebPage));
+  const participant = await waitUntilJoined(await openJoinLink(app, openWebPage));
 
   await pressNextSlide(app);
   await participant.getByText('Slide 2 of 3').first().waitFor();
@@ -150,7 +153,7 @@ test("a reaction shows in the room's engagement and on its slide in the summary"
 test('feedback from the ended page shows in the summary', async ({ openApp, openWebPage }) => {
   const talk = await startTalk();
   const app = await openApp(talk.presenter, { route: getRemoteRoute(talk) });
-  const participant = await waitUntilJoined(await openLink(app, openWebPage));
+  const participant = await waitUntilJoined(await openJoinLink(app, openWebPage));
   await openSummary(app);
 
   await submitFeedbackForm(participant, 5, 'Best talk of the day');

@@ -35,6 +35,8 @@ const POLL_QUESTION = 'How often does your team release?';
 const AUDIENCE_QUESTION = 'How do you handle database changes?';
 const CONNECTION_LOST = 'Connection lost, retrying';
 
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 async function expectSlide(pages: Page[], slideNumber: number): Promise<void> {
   await Promise.all(pages.map((page) => expect(getSlideImage(page, slideNumber)).toBeVisible()));
 }

@@ -14,7 +14,7 @@ export { expect };
 
 export const LAPTOP: BrowserContextOptions = { viewport: { width: 1280, height: 800 } };
 
-interface Fixtures {
+export interface Fixtures {
   /** Opens a path on Hosting, or a full URL, as a new device: a context with its own storage. */
   openWebPage(url: string, options?: BrowserContextOptions): Promise<Page>;
   /** Opens the phone app's preview as a new device, signed in to `account` if there is one. */
