@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { AccessLevel, Operation } from '@cuelight/domain/operations/defineOperation';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { initializeAuth, inMemoryPersistence } from 'firebase/auth';
-import { getFirestore, terminate } from 'firebase/firestore';
+import { disableNetwork, enableNetwork, getFirestore, terminate } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import type * as z from 'zod';
 import { connectToEmulators } from '../../dev/connectToEmulators';
 import { FIREBASE_OPTIONS } from '../../dev/stack/addresses';
 import { callOperation } from '../../src/services/callOperation';
 import type { FirebaseServices } from '../../src/services/firebaseServices';
+import { onCorruptEmulatorFrame } from './onCorruptEmulatorFrame';
 import { testStack } from './testStack';
 
 /** A cold function on a busy machine can exceed the app's own timeout. */
@@ -23,6 +24,13 @@ export interface Client extends FirebaseServices {
 }
 
 const openClients: Client[] = [];
+
+// Restarting the network cancels the SDK's backoff. The log entry does not name the client.
+onCorruptEmulatorFrame(() => {
+  for (const { firestore } of openClients) {
+    void Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
+  }
+});
 
 /** A random id that `idSchema` accepts. */
 export function createId(): string {

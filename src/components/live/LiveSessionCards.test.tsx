@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, waitForTextToGo } from '../../../test/support/jest/remoteSteps';
 import { renderApp } from '../../../test/support/jest/renderApp';
+import { pressControl, waitForTextToGo } from '../../../test/support/jest/screenSteps';
 import { createPoll, createPollSet } from '../../../test/support/polls';
 import { createPresenter } from '../../../test/support/presenters';
 import { endSession, startSession } from '../../../test/support/sessions';

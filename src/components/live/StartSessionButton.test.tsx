@@ -6,8 +6,8 @@ import { createFakeDeviceDependencies } from '../../../dev/fakes/createFakeDevic
 import { waitUntil } from '../../../dev/waitUntil';
 import { findLiveSession } from '../../../functions/src/sessions/sessionLookup';
 import { createReadyDeck } from '../../../test/support/decks';
-import { pressControl } from '../../../test/support/jest/remoteSteps';
 import { renderApp } from '../../../test/support/jest/renderApp';
+import { pressControl } from '../../../test/support/jest/screenSteps';
 import { createPoll, createPollSet } from '../../../test/support/polls';
 import { createPresenter } from '../../../test/support/presenters';
 import { getAccountDirectories } from '../../services/accountDirectories';

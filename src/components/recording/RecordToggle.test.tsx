@@ -2,7 +2,8 @@ import { MAX_RECORDING_DURATION_MS } from '@cuelight/domain/plans';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { renderRecordingRemote, startCapture } from '../../../test/support/jest/recordingSteps';
-import { pressControl, renderRemote } from '../../../test/support/jest/remoteSteps';
+import { renderRemote } from '../../../test/support/jest/remoteSteps';
+import { pressControl } from '../../../test/support/jest/screenSteps';
 import { setPlan } from '../../../test/support/presenters';
 import { startTalk, waitForRoomSlide } from '../../../test/support/talks';
 import { LIMIT_WARNING_MS } from '../../services/recording/RecordingController';

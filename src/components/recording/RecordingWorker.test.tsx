@@ -11,8 +11,9 @@ import {
   startCapture,
   waitForLocalAudioDeletion,
 } from '../../../test/support/jest/recordingSteps';
-import { chooseMenuAction, pressControl } from '../../../test/support/jest/remoteSteps';
+import { chooseMenuAction } from '../../../test/support/jest/remoteSteps';
 import { renderApp } from '../../../test/support/jest/renderApp';
+import { pressControl } from '../../../test/support/jest/screenSteps';
 import { readAudio } from '../../../test/support/recordingMedia';
 import {
   getVideoUrl,

@@ -9,8 +9,8 @@ import { putMediaFile } from '../../../functions/src/media/mediaClient';
 import { createPdfDeck } from '../../../test/support/conversionFixtures';
 import { createReadyDeck } from '../../../test/support/decks';
 import { answerDialog, chooseAction, typeText } from '../../../test/support/jest/librarySteps';
-import { pressControl, waitForTextToGo } from '../../../test/support/jest/remoteSteps';
 import { renderApp } from '../../../test/support/jest/renderApp';
+import { pressControl, waitForTextToGo } from '../../../test/support/jest/screenSteps';
 import {
   countDecks,
   createPendingRevision,

@@ -5,8 +5,8 @@ import { createFakeDeviceDependencies } from '../../../dev/fakes/createFakeDevic
 import { waitUntil } from '../../../dev/waitUntil';
 import { createPdfDeck } from '../../../test/support/conversionFixtures';
 import { answerDialog } from '../../../test/support/jest/librarySteps';
-import { pressControl } from '../../../test/support/jest/remoteSteps';
 import { renderApp } from '../../../test/support/jest/renderApp';
+import { pressControl } from '../../../test/support/jest/screenSteps';
 import { countDecks, createListedDecks } from '../../../test/support/library';
 import { createAccount, setPlan } from '../../../test/support/presenters';
 

@@ -3,8 +3,8 @@ import { Linking } from 'react-native';
 
 import { createFakeDeviceDependencies } from '../../../dev/fakes/createFakeDeviceDependencies';
 import { storeLeads } from '../../../test/support/endedTalks';
-import { pressControl } from '../../../test/support/jest/remoteSteps';
 import { renderApp } from '../../../test/support/jest/renderApp';
+import { pressControl } from '../../../test/support/jest/screenSteps';
 import { joinSession, submitLead } from '../../../test/support/participants';
 import { createPresenter } from '../../../test/support/presenters';
 import { startTalk } from '../../../test/support/talks';

@@ -10,8 +10,8 @@ import {
   getRowTitles,
   typeText,
 } from '../../../test/support/jest/librarySteps';
-import { pressControl, selectTab } from '../../../test/support/jest/remoteSteps';
 import { renderApp } from '../../../test/support/jest/renderApp';
+import { pressControl, selectTab } from '../../../test/support/jest/screenSteps';
 import {
   countDecks,
   createListedDecks,

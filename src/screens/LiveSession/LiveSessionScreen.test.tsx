@@ -7,12 +7,11 @@ import { waitUntil } from '../../../dev/waitUntil';
 import { getAdminFirestore } from '../../../functions/src/core/firebaseAdmin';
 import {
   chooseMenuAction,
-  pressControl,
   renderRemote,
-  selectTab,
   swipeSlide,
   tapSlide,
 } from '../../../test/support/jest/remoteSteps';
+import { pressControl, selectTab } from '../../../test/support/jest/screenSteps';
 import {
   askQuestion,
   createAudienceClient,

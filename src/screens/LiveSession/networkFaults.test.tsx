@@ -7,13 +7,9 @@ import { setLogLevel, waitForPendingWrites } from 'firebase/firestore';
 import { waitUntil } from '../../../dev/waitUntil';
 import { getAdminFirestore } from '../../../functions/src/core/firebaseAdmin';
 import { startFirestoreProxy, type FirestoreProxy } from '../../../test/support/firestoreProxy';
-import {
-  pressControl,
-  renderRemote,
-  waitForSavedSlideImage,
-  waitForTextToGo,
-} from '../../../test/support/jest/remoteSteps';
+import { renderRemote, waitForSavedSlideImage } from '../../../test/support/jest/remoteSteps';
 import { renderApp } from '../../../test/support/jest/renderApp';
+import { pressControl, waitForTextToGo } from '../../../test/support/jest/screenSteps';
 import { signInPresenter } from '../../../test/support/presenters';
 import { getSession, openPoll, showSlide } from '../../../test/support/sessions';
 import { startTalk, waitForRoomSlide, type Talk } from '../../../test/support/talks';

@@ -4,8 +4,8 @@ import { deleteDoc, doc } from 'firebase/firestore';
 
 import { createFakeDeviceDependencies } from '../../../dev/fakes/createFakeDeviceDependencies';
 import { answerDialog, chooseAction, typeText } from '../../../test/support/jest/librarySteps';
-import { pressControl, waitForTextToGo } from '../../../test/support/jest/remoteSteps';
 import { renderApp } from '../../../test/support/jest/renderApp';
+import { pressControl, waitForTextToGo } from '../../../test/support/jest/screenSteps';
 import { getPolls, getPollSet } from '../../../test/support/library';
 import { createPoll, createPollSet, type PollFields } from '../../../test/support/polls';
 import { createPresenter } from '../../../test/support/presenters';

@@ -7,8 +7,8 @@ import {
   getRowTitles,
   typeText,
 } from '../../../test/support/jest/librarySteps';
-import { pressControl } from '../../../test/support/jest/remoteSteps';
 import { renderApp } from '../../../test/support/jest/renderApp';
+import { pressControl } from '../../../test/support/jest/screenSteps';
 import { getPolls, getPollSet } from '../../../test/support/library';
 import { createPoll, createPollSet } from '../../../test/support/polls';
 import { createPresenter } from '../../../test/support/presenters';

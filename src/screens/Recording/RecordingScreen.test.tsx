@@ -10,8 +10,8 @@ import {
   endSessionOnRemote,
   renderRecordingRemote,
 } from '../../../test/support/jest/recordingSteps';
-import { pressControl } from '../../../test/support/jest/remoteSteps';
 import { renderApp } from '../../../test/support/jest/renderApp';
+import { pressControl } from '../../../test/support/jest/screenSteps';
 import { createPresenter, type Presenter } from '../../../test/support/presenters';
 import {
   createReadyRecording,

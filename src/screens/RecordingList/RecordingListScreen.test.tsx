@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createReadyDeck } from '../../../test/support/decks';
-import { pressControl } from '../../../test/support/jest/remoteSteps';
 import { renderApp } from '../../../test/support/jest/renderApp';
+import { pressControl } from '../../../test/support/jest/screenSteps';
 import { createPresenter, type Presenter } from '../../../test/support/presenters';
 import { createReadyRecording, startRecordableSession } from '../../../test/support/recordings';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../test/support/jest/remoteSteps';
 import { renderApp } from '../../../test/support/jest/renderApp';
+import { pressControl } from '../../../test/support/jest/screenSteps';
 import { createPresenter } from '../../../test/support/presenters';
 import { endSession } from '../../../test/support/sessions';
 import { startTalk } from '../../../test/support/talks';

@@ -5,8 +5,8 @@ import { createFakeDeviceDependencies } from '../../../dev/fakes/createFakeDevic
 import { PRIVATE_YOUTUBE_ID, SAMPLE_VIDEO_TITLE } from '../../../dev/videoProviderServer';
 import { createReadyDeck } from '../../../test/support/decks';
 import { answerDialog, chooseAction, typeText } from '../../../test/support/jest/librarySteps';
-import { pressControl, waitForTextToGo } from '../../../test/support/jest/remoteSteps';
 import { renderApp } from '../../../test/support/jest/renderApp';
+import { pressControl, waitForTextToGo } from '../../../test/support/jest/screenSteps';
 import { getPolls, getSlide } from '../../../test/support/library';
 import { createPoll } from '../../../test/support/polls';
 import { createPresenter } from '../../../test/support/presenters';

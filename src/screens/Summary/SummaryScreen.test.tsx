@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeDeviceDependencies } from '../../../dev/fakes/createFakeDeviceDependencies';
 import { createEndedTalk, getSummaryRoute } from '../../../test/support/endedTalks';
-import { pressControl } from '../../../test/support/jest/remoteSteps';
 import { renderApp } from '../../../test/support/jest/renderApp';
+import { pressControl } from '../../../test/support/jest/screenSteps';
 import { createPresenter } from '../../../test/support/presenters';
 import { endSession, getSession } from '../../../test/support/sessions';
 import { startTalk } from '../../../test/support/talks';

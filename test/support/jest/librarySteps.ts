@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { pressControl, waitForTextToGo } from './remoteSteps';
+import { pressControl, waitForTextToGo } from './screenSteps';
 
 export async function typeText(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);

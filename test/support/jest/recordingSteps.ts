@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { waitUntil } from '../../../dev/waitUntil';
 import type { FakeDeviceDependencies } from '../../../dev/fakes/createFakeDeviceDependencies';
 import { getRemoteRoute, startTalk } from '../talks';
-import { pressControl, waitForTextToGo } from './remoteSteps';
 import { renderApp } from './renderApp';
+import { pressControl, waitForTextToGo } from './screenSteps';
 
 type Device = Pick<FakeDeviceDependencies, 'audioRecorder' | 'fileSystem'>;
 

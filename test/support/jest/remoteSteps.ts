@@ -8,6 +8,7 @@ import type { Account } from '../presenters';
 import type { StartedSession } from '../sessions';
 import { getRemoteRoute } from '../talks';
 import { renderApp } from './renderApp';
+import { pressControl, waitForTextToGo } from './screenSteps';
 
 /** Renders the app on the session's remote, and resolves once it has the server's data. */
 export async function renderRemote(
@@ -18,15 +19,6 @@ export async function renderRemote(
   await renderApp({ account: talk.presenter, route: getRemoteRoute(talk), device, overrides });
   await screen.findByLabelText(/^\d+ (person|people) connected$/);
   return device;
-}
-
-/** Waits until the control exists and is enabled. */
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
-
-export function selectTab(name: string): Promise<void> {
-  return pressControl(new RegExp(`^${name}`), 'tab');
 }
 
 export async function chooseMenuAction(name: string): Promise<void> {
@@ -52,10 +44,6 @@ export function tapSlide(x: number): void {
     { state: State.ACTIVE, x },
     { state: State.END, x },
   ]);
-}
-
-export function waitForTextToGo(text: string | RegExp): Promise<void> {
-  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
 /** Waits until the current slide is drawn from a file on the device, and returns the file's URI. */

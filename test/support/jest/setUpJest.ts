@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { AccessibilityInfo, NativeModules } from 'react-native';
 import { closeClients } from '../clients';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -14,6 +14,12 @@ jest.mock(
 
 // react-native-video ships no mock, and reads this native module when it is imported.
 NativeModules.VideoManager = { seekCmd: jest.fn(), setFullScreenCmd: jest.fn() };
+
+// The preset ends every animation after 16 ms, so a skeleton's loop would render 60 times a second.
+jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
+
+// React captures a stack for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
 
 configure({ asyncUtilTimeout: 30_000 });
 

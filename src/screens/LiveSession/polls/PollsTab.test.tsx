@@ -1,11 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  pressControl,
-  renderRemote,
-  waitForSavedSlideImage,
-  waitForTextToGo,
-} from '../../../../test/support/jest/remoteSteps';
+import { renderRemote, waitForSavedSlideImage } from '../../../../test/support/jest/remoteSteps';
+import { pressControl, waitForTextToGo } from '../../../../test/support/jest/screenSteps';
 import { answerPoll, joinSession } from '../../../../test/support/participants';
 import { createPoll, createPollSet, type PollFields } from '../../../../test/support/polls';
 import { createPresenter } from '../../../../test/support/presenters';

@@ -5,12 +5,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { waitUntil } from '../../../../dev/waitUntil';
 import { getDocument } from '../../../../functions/src/core/documents';
 import { getAdminFirestore } from '../../../../functions/src/core/firebaseAdmin';
+import { renderRemote } from '../../../../test/support/jest/remoteSteps';
 import {
   pressControl,
-  renderRemote,
   selectTab,
   waitForTextToGo,
-} from '../../../../test/support/jest/remoteSteps';
+} from '../../../../test/support/jest/screenSteps';
 import { askQuestion, joinSession } from '../../../../test/support/participants';
 import { getSession } from '../../../../test/support/sessions';
 import { startTalk, storeQuestions } from '../../../../test/support/talks';
