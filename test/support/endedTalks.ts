@@ -33,9 +33,13 @@ export async function createEndedTalk() {
   await reactToSlide(participant, 1, 'confused');
   await askQuestion(participant, 'How do you roll back?');
   await submitLead(participant, { name: 'Sam', email: 'sam@example.com' });
-  const answers = [[1], [0], 'Slow reviews'];
-  for (const [index, poll] of talk.polls.entries()) {
-    await answerPoll(participant, await openPoll(presenter, talk, poll.id), answers[index]);
+  for (const poll of talk.polls) {
+    const choices = poll.quiz?.correctChoices ?? [1];
+    await answerPoll(
+      participant,
+      await openPoll(presenter, talk, poll.id),
+      poll.type === 'open' ? 'Slow reviews' : choices,
+    );
   }
   await endSession(presenter, talk);
   await participant.call(submitFeedbackOperation, {

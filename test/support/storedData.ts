@@ -22,18 +22,16 @@ async function listDocuments(): Promise<StoredItem[]> {
     headers: { Authorization: 'Bearer owner', 'Content-Type': 'application/json' },
     body: JSON.stringify({ structuredQuery: { from: [{ allDescendants: true }] } }),
   });
-  return queryResultSchema
-    .parse(await response.json())
-    .flatMap(({ document }) =>
-      document
-        ? [
-            {
-              name: document.name.slice(databasePath.length + 1),
-              content: JSON.stringify(document),
-            },
-          ]
-        : [],
-    );
+  return queryResultSchema.parse(await response.json()).flatMap(({ document }) =>
+    document
+      ? [
+          {
+            name: document.name.slice(databasePath.length + 1),
+            content: JSON.stringify(document),
+          },
+        ]
+      : [],
+  );
 }
 
 async function listAuthUsers(pageToken?: string): Promise<StoredItem[]> {
