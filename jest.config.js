@@ -30,6 +30,9 @@ module.exports = {
   globalSetup: '<rootDir>/test/support/assertStackIsRunning.ts',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/jest/setUpJest.ts'],
+  testEnvironment: '<rootDir>/test/support/jest/environment.js',
+  // Reading a global through Jest's sandbox is slow, and React reads these for every element.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
 };

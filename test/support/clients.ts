@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { AccessLevel, Operation } from '@cuelight/domain/operations/defineOperation';
 import { deleteApp, initializeApp } from 'firebase/app';
-import { initializeAuth, inMemoryPersistence } from 'firebase/auth';
+import { initializeAuth, inMemoryPersistence, signOut } from 'firebase/auth';
 import { disableNetwork, enableNetwork, getFirestore, terminate } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import type * as z from 'zod';
@@ -58,8 +58,10 @@ export function createClient(): Client {
 /** Each test runner's set-up calls this, so tests need not. */
 export async function closeClients(): Promise<void> {
   await Promise.all(
-    openClients.splice(0).map(async ({ app, firestore }) => {
+    openClients.splice(0).map(async ({ app, auth, firestore }) => {
       await terminate(firestore);
+      // deleteApp leaves Auth's 55-minute token refresh timer, which keeps the process alive.
+      await signOut(auth);
       await deleteApp(app);
     }),
   );

@@ -151,10 +151,11 @@ test('pulling to refresh without a network says so and keeps the list', async ()
 });
 
 test('opens offline from the device’s cache after a restart', async () => {
-  const { presenter } = await renderLibrary();
+  const { presenter, deck, pollSetId } = await renderLibrary();
+  // Titles would also match the previous test's cache, whose throttled write can arrive late.
   await waitUntil(async () => {
     const cache = await AsyncStorage.getItem('queryCache');
-    return cache?.includes('Team retro') && cache.includes('Café economics');
+    return [presenter.email, deck.deckId, pollSetId].every((value) => cache?.includes(value));
   });
   await screen.unmountAsync();
   const firebase = await signInPresenter(presenter);

@@ -5,7 +5,7 @@ const esbuild = require('esbuild');
 
 const LOADER_BY_EXTENSION = { '.js': 'jsx', '.mjs': 'js', '.ts': 'ts', '.tsx': 'tsx' };
 
-const transformerVersion = esbuild.version + readFileSync(__filename, 'utf8');
+const transformerVersion = esbuild.version + readFileSync(module.filename, 'utf8');
 
 /** Compiles TypeScript, JSX and ES modules to CommonJS, far faster than Babel on a cold cache. */
 module.exports = {

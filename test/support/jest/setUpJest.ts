@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { AccessibilityInfo, NativeModules } from 'react-native';
 import { closeClients } from '../clients';
@@ -21,15 +20,23 @@ jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
 // React captures a stack for each element, which is slow at Jest's limit of 100 frames.
 Error.stackTraceLimit = 10;
 
-configure({ asyncUtilTimeout: 30_000 });
+// gRPC reads a stack for each channel, and mapping Firestore's frames parses a large source map.
+const prepareMappedStackTrace = Error.prepareStackTrace;
+Error.prepareStackTrace = (error, frames) =>
+  prepareMappedStackTrace?.(
+    error,
+    frames.filter((frame) => !/node_modules\/@(firebase|grpc)\//.test(frame.getFileName() ?? '')),
+  );
 
-// A query's garbage collection timer runs for minutes, and would keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearInterval: (timer) => clearInterval(timer),
-});
+// react-native-modal causes this warning in every test file that opens a modal.
+const printWarning = console.warn;
+console.warn = (...args: unknown[]) => {
+  if (!String(args[0]).startsWith('InteractionManager has been deprecated')) {
+    printWarning(...args);
+  }
+};
+
+configure({ asyncUtilTimeout: 30_000 });
 
 beforeAll(() => {
   // The emulators push snapshots at any time, so React must not expect every update inside act().

@@ -7,7 +7,10 @@ import { createPoll, createPollSet, type PollFields } from '../../../../test/sup
 import { createPresenter } from '../../../../test/support/presenters';
 import { getSession, openPoll, startSession } from '../../../../test/support/sessions';
 import { startTalk, waitForRoomSlide } from '../../../../test/support/talks';
-import * as PollRowModule from './PollRow';
+import { PollRow } from './PollRow';
+
+// The real component, wrapped so that a test can count its renders.
+jest.mock('./PollRow', () => ({ PollRow: jest.fn(jest.requireActual('./PollRow').PollRow) }));
 
 /** The remote of a talk whose first poll is open, with a participant for each of `names`. */
 async function renderOpenPoll(names: string[], ...polls: PollFields[]) {
@@ -58,7 +61,7 @@ it('does not count a second answer from the same person', async () => {
 });
 
 it('does not render the list of polls again for a vote', async () => {
-  const renderPollRow = jest.spyOn(PollRowModule, 'PollRow');
+  const renderPollRow = jest.mocked(PollRow).mockClear();
   const { submitAnswers } = await renderOpenPoll(['Ana'], {}, { question: 'Another poll' });
   await screen.findByText('Another poll');
   await screen.findByText('0 of 1 answered');
@@ -71,7 +74,6 @@ it('does not render the list of polls again for a vote', async () => {
   await screen.findByLabelText('Every week: 1 (100%)');
 
   expect(renderPollRow).not.toHaveBeenCalled();
-  renderPollRow.mockRestore();
 });
 
 it('replaces the open poll when another is opened', async () => {
