@@ -36,8 +36,9 @@ export default defineConfig({
         // Without a GPU, plain software compositing costs less than an emulated one.
         '--disable-gpu',
         '--disable-software-rasterizer',
-        // A microphone that produces a tone. Each context grants or denies the permission.
+        // A microphone that produces a tone. The headless shell opens it only with the fake prompt.
         '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
       ],
     },
   },

@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import { PDFDocument, rgb } from 'pdf-lib';
 import sharp from 'sharp';
 import { getSlideImage, waitUntilJoined } from '../support/audiencePage';
@@ -23,11 +24,11 @@ async function createMixedPdf() {
   return document.save();
 }
 
-async function measureGreenAspectRatio(locator) {
+async function measureGreenAspectRatio(locator: Locator): Promise<number> {
   const { data, info } = await sharp(await locator.screenshot())
     .raw()
     .toBuffer({ resolveWithObject: true });
-  const countGreenPixels = (length, getPixelIndex) =>
+  const countGreenPixels = (length: number, getPixelIndex: (position: number) => number) =>
     Array.from({ length }, (_, position) => getPixelIndex(position) * info.channels).filter(
       (offset) => data[offset] < 60 && data[offset + 1] > 200,
     ).length;

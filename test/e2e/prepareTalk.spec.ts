@@ -144,13 +144,16 @@ test('scrolling reaches the last of 300 slides with few thumbnails mounted', asy
 });
 
 test('a video link is validated and plays in place of the slide', async ({ openApp }) => {
+  const videoUrl = `${testStack.videoProviderUrl}${SAMPLE_VIDEO_PATH}`;
+  // The first request encodes the video, which can outlast the timeout of the link's validation.
+  await fetch(videoUrl, { method: 'HEAD' });
   const account = await createAccount();
   const { deckId } = await createReadyDeck(account, { pageCount: 1 });
   const app = await openApp(account, {
     route: { name: 'SlideEditor', params: { deckId, slideIndex: 0 } },
   });
 
-  await app.getByLabel('Video link').fill(`${testStack.videoProviderUrl}${SAMPLE_VIDEO_PATH}`);
+  await app.getByLabel('Video link').fill(videoUrl);
   await app.getByRole('button', { name: 'Attach video' }).click();
   await app.getByRole('button', { name: 'Play video' }).click();
 

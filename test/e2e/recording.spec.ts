@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser/fixtures';
 import { identifySlides, readAudio } from '../support/recordingMedia';
 import {
+  DENIED_MICROPHONE,
   getRecordingClock,
   MICROPHONE,
   readRecordedSeconds,
@@ -69,7 +70,7 @@ test('with the microphone denied, record explains why and the session goes on', 
 }) => {
   const talk = await startTalk({ plan: 'pro' });
   const remote = await waitForRemote(
-    await openApp(talk.presenter, { route: getRemoteRoute(talk) }),
+    await openApp(talk.presenter, { route: getRemoteRoute(talk), ...DENIED_MICROPHONE }),
   );
 
   await remote.getByRole('button', { name: 'Start recording' }).click();

@@ -133,10 +133,7 @@ test('a talk with a projector and three participants survives an outage on each 
     await selectTab(thirdParticipant, 'Keep in touch');
     await submitLeadForm(thirdParticipant, { name: 'Amara', email: 'amara@example.com' });
     await selectRemoteTab(remote, 'Audience');
-    await remote
-      .getByText(/^Leads/)
-      .first()
-      .click();
+    await remote.getByRole('radio', { name: 'Leads' }).click();
     await expect(remote.getByText('amara@example.com')).toBeVisible();
   });
 

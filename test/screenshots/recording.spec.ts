@@ -7,6 +7,7 @@ import { cutNetwork, restoreNetwork } from '../support/browser/network';
 import { createPoll, createPollSet } from '../support/polls';
 import { createPresenter } from '../support/presenters';
 import {
+  DENIED_MICROPHONE,
   getRecordingClock,
   MICROPHONE,
   startRecordingOnRemote,
@@ -50,7 +51,10 @@ test('refusals', async ({ openApp }) => {
   await captureWithText(list, 'No recordings yet', 'list-empty');
 
   const talk = await startTalk({ plan: 'pro' });
-  const remote = await openApp(talk.presenter, { route: getRemoteRoute(talk) });
+  const remote = await openApp(talk.presenter, {
+    route: getRemoteRoute(talk),
+    ...DENIED_MICROPHONE,
+  });
   await pressButton(remote, 'Start recording');
   await captureWithText(remote, 'Microphone access is off', 'microphone-denied');
 });

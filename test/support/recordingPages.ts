@@ -1,6 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 export const MICROPHONE = { permissions: ['microphone'] };
+/** Chromium denies every permission that a context's list omits. */
+export const DENIED_MICROPHONE = { permissions: [] };
 
 /** The remote's record toggle while audio is being captured. */
 export function getRecordingClock(page: Page): Locator {

@@ -32,6 +32,8 @@ export const browserWakeLock: WakeLock = {
 
 export const browserMicrophonePermission: MicrophonePermission = {
   async request() {
+    const { state } = await navigator.permissions.query({ name: 'microphone' });
+    if (state === 'denied') return 'blocked';
     try {
       const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
       stream.getTracks().forEach((track) => track.stop());
