@@ -1,15 +1,19 @@
 import { leadSchema, type Lead } from '@cuelight/domain/leads';
-import { useEffect, useState } from 'react';
+import { deleteLeadOperation } from '@cuelight/domain/operations/leads';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useDependencies } from '../contexts/DependenciesProvider';
-import { createLeadsQuery } from '../services/results/leadQueries';
+import { createLeadsQuery, fetchAllLeads } from '../services/results/leadQueries';
 import { searchLeads } from '../services/results/searchLeads';
 import { useCurrentUser } from './useCurrentUser';
 import { useErrorToast } from './useErrorToast';
 import { useGrowingList } from './useGrowingList';
-import { useLiveQuery } from './useLiveQuery';
+import { useOperationMutation } from './useOperationMutation';
 
 const PAGE_SIZE = 50;
+const ALL_LEADS_QUERY_KEY = ['allLeads'];
+const ALL_LEADS_STALE_TIME_MS = 15 * 60_000;
 
 export function useLeadPages() {
   const { firestore } = useDependencies().firebase;
@@ -21,20 +25,35 @@ export function useLeadPages() {
   );
 }
 
-/** Loads every lead at the first search and keeps them, so that later searches are local. */
-export function useLeadSearch(searchText: string) {
+/**
+ * Loads every lead at the first search and keeps them, so that later searches are local.
+ * `recentLeads` is the live first page, which has the leads that arrived or changed since.
+ */
+export function useLeadSearch(searchText: string, recentLeads: Lead[] | undefined) {
   const { firestore } = useDependencies().firebase;
   const { uid } = useCurrentUser();
   const showErrorToast = useErrorToast();
   const isSearching = searchText.trim() !== '';
-  const [hasSearched, setHasSearched] = useState(false);
-  if (isSearching && !hasSearched) setHasSearched(true);
 
   const {
-    data: leads,
+    data: fetchedLeads,
     error,
-    retry,
-  } = useLiveQuery(hasSearched ? createLeadsQuery(firestore, uid) : null, leadSchema);
+    refetch,
+  } = useQuery({
+    queryKey: ALL_LEADS_QUERY_KEY,
+    queryFn: () => fetchAllLeads(firestore, uid),
+    enabled: isSearching,
+    staleTime: ALL_LEADS_STALE_TIME_MS,
+  });
+  const leads = useMemo(() => {
+    const recentIds = new Set(recentLeads?.map((lead) => lead.id));
+    return (
+      fetchedLeads && [
+        ...(recentLeads ?? []),
+        ...fetchedLeads.filter((lead) => !recentIds.has(lead.id)),
+      ]
+    );
+  }, [fetchedLeads, recentLeads]);
   const [matches, setMatches] = useState<Lead[]>();
   if (!isSearching && matches) setMatches(undefined);
 
@@ -47,5 +66,17 @@ export function useLeadSearch(searchText: string) {
     return () => controller.abort();
   }, [leads, isSearching, searchText, showErrorToast]);
 
-  return { isSearching, matches, error, retry };
+  return { isSearching, matches, error, retry: () => void refetch() };
+}
+
+export function useDeleteLeadMutation(onSuccess: () => void) {
+  const queryClient = useQueryClient();
+  return useOperationMutation(deleteLeadOperation, {
+    onSuccess(_, { leadId }) {
+      queryClient.setQueryData<Lead[]>(ALL_LEADS_QUERY_KEY, (leads) =>
+        leads?.filter((lead) => lead.id !== leadId),
+      );
+      onSuccess();
+    },
+  });
 }

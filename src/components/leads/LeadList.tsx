@@ -1,5 +1,4 @@
 import type { Lead } from '@cuelight/domain/leads';
-import { deleteLeadOperation } from '@cuelight/domain/operations/leads';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -8,9 +7,9 @@ import { useDependencies } from '../../contexts/DependenciesProvider';
 import { useToast } from '../../contexts/ToastProvider';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useDeleteLeadMutation } from '../../hooks/useLeads';
 import { useModal } from '../../hooks/useModal';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
-import { useOperationMutation } from '../../hooks/useOperationMutation';
 import { radius, sizes, type Palette } from '../../styles/designTokens';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { ActionSheet, type SheetAction } from '../ActionSheet';
@@ -66,7 +65,7 @@ export function LeadList({ leads, onEndReached }: LeadListProps) {
   const showErrorToast = useErrorToast();
   const actionSheet = useModal<Lead>();
   const deleteDialog = useModal<Lead>();
-  const deletion = useOperationMutation(deleteLeadOperation, { onSuccess: deleteDialog.close });
+  const deletion = useDeleteLeadMutation(deleteDialog.close);
 
   function getActions(lead: Lead): SheetAction[] {
     const { name, email, phone } = lead;

@@ -71,6 +71,18 @@ it('deletes a lead after a confirmation', async () => {
   expect(await screen.findByText('No leads yet')).toBeOnTheScreen();
 });
 
+it('removes a deleted lead from the search results', async () => {
+  await renderLeads([{}, { name: 'Katharina' }]);
+  searchFor('katharina');
+  await waitFor(() => expect(screen.getAllByTestId('lead-row')).toHaveLength(1));
+
+  await pressControl(/Katharina/);
+  await pressControl('Delete lead');
+  await pressControl('Delete');
+
+  expect(await screen.findByText('No matching leads')).toBeOnTheScreen();
+});
+
 it('exports every lead as a file', async () => {
   const { shareSheet } = await renderLeads([{}, {}]);
 

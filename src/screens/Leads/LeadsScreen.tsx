@@ -17,7 +17,7 @@ export function LeadsScreen() {
   const { t } = useTranslation(['summary', 'common']);
   const [searchText, setSearchText] = useState('');
   const pages = useLeadPages();
-  const search = useLeadSearch(searchText);
+  const search = useLeadSearch(searchText, pages.items);
   const hasLeads = !!pages.items?.length;
 
   function renderContent() {
