@@ -16,6 +16,7 @@ export default defineConfig({
   outputDir: `test-results/${testStack.portOffset}`,
   reporter: 'list',
   forbidOnly: true,
+  fullyParallel: true,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {

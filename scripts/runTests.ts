@@ -6,8 +6,8 @@ import { startTestStack } from '../dev/stack/startTestStack';
 import { runSupervised } from '../dev/stack/Supervisor';
 import { runCommand } from './runCommand';
 
-// Tests mostly wait for the emulators, so two workers pay off on one core, and more than four don't.
-const WORKER_COUNT = Math.min(Math.max(availableParallelism(), 2), 4);
+// Tests often wait for the emulators, so one worker more than cores pays off, up to four.
+const WORKER_COUNT = Math.min(availableParallelism() + 1, 4);
 
 const SUITES = [
   {

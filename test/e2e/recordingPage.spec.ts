@@ -20,7 +20,8 @@ const VIDEO_URL_PATTERN = /video\.mp4/;
 let recordingUrl: string;
 let joinUrl: string;
 
-// One render serves every test; none of them changes the recording.
+// One render serves every test, so they run in one worker. None of them changes the recording.
+test.describe.configure({ mode: 'default' });
 test.beforeAll(async () => {
   const { presenter, session } = await startRecordableSession({ title: TITLE });
   await endSession(presenter, session);
