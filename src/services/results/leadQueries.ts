@@ -16,14 +16,14 @@ import { parseSnapshot } from '../subscriptions';
 /** The SDK blocks the thread while it builds one snapshot, so a long list is read in parts. */
 const FETCH_PAGE_SIZE = 2_000;
 
-/** Newest first. Without `maxCount`, every lead of the owner. */
-export function createLeadsQuery(firestore: Firestore, ownerId: string, maxCount?: number): Query {
-  const leads = query(
+/** Newest first. */
+export function createLeadsQuery(firestore: Firestore, ownerId: string, maxCount: number): Query {
+  return query(
     collection(firestore, 'leads'),
     where('ownerId', '==', ownerId),
     orderBy('createdAt', 'desc'),
+    limit(maxCount),
   );
-  return maxCount === undefined ? leads : query(leads, limit(maxCount));
 }
 
 /** Newest first. */

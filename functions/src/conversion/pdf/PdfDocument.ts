@@ -19,7 +19,7 @@ const SECURITY_SCHEME_ERROR = 5;
 const BGR_BITMAP_FORMAT = 2;
 const RENDER_ANNOTATIONS_FLAG = 0x01;
 const REVERSE_BYTE_ORDER_FLAG = 0x10;
-const OPAQUE_WHITE = 0xffffffff;
+const WHITE_CHANNEL_VALUE = 0xff;
 const CHANNEL_COUNT = 3;
 
 export interface RenderedPage {
@@ -118,7 +118,7 @@ export class PdfDocument {
     return withMemory(library, stride * height, (pointer) => {
       const bitmap = library.FPDFBitmap_CreateEx(width, height, BGR_BITMAP_FORMAT, pointer, stride);
       const flags = RENDER_ANNOTATIONS_FLAG | REVERSE_BYTE_ORDER_FLAG;
-      library.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
+      getMemoryView(library, pointer, stride * height).fill(WHITE_CHANNEL_VALUE);
       library.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, flags);
       library.FPDFBitmap_Destroy(bitmap);
       const pixels = Buffer.from(getMemoryView(library, pointer, stride * height));

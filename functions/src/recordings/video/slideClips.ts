@@ -13,10 +13,11 @@ const RAW_INPUT_OPTIONS = [
 ];
 
 // Clips are joined without decoding, so all need the same headers (stitchable), and they can be
-// cut at any frame only if no frame depends on a later one (no B-frames).
+// cut at any frame only if no frame depends on a later one (no B-frames). The frames are
+// equal, so the analyses for scene cuts and fades would only take time.
 const ENCODER_OPTIONS = [
   ...['-c:v', 'libx264', '-preset', 'superfast', '-qp', '22', '-bf', '0', '-threads', '1'],
-  ...['-x264-params', 'stitchable=1', '-video_track_timescale', '1000'],
+  ...['-x264-params', 'stitchable=1:scenecut=0:weightp=0', '-video_track_timescale', '1000'],
   ...['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'iec61966-2-1'],
 ];
 
