@@ -5,6 +5,7 @@ import {
   setParticipantBlockedOperation,
 } from '@cuelight/domain/operations/sessions';
 import { getAudienceMetricsPath } from '@cuelight/domain/firestorePaths';
+import { FieldValue } from 'firebase-admin/firestore';
 import { signInWithCustomToken } from 'firebase/auth';
 import { describe, expect, it } from 'vitest';
 import { createClient } from '../../../test/support/clients';
@@ -21,6 +22,7 @@ import { countPresentParticipants } from './audienceCounts';
 import { AUDIENCE_TOKENS_PER_SEAT, createAudienceToken } from './createAudienceToken';
 import { joinSession } from './joinSession';
 import { findParticipant } from './presence';
+import { getSessionCollection } from './sessionLookup';
 
 const joinAs = (uid, { code }, displayName) =>
   joinSession.run({ code, displayName }, createAudienceCaller(uid));
@@ -95,6 +97,22 @@ describe('the audience limit', () => {
     const { session, sessionId } = await startSessionWithLimit(1);
     await joinAs('first', session);
     expect(await joinAs('first', session)).toMatchObject({ sessionId });
+  });
+
+  it('refuses the retry of a joiner whose instance died before undoing its write', async () => {
+    const { session, sessionId } = await startSessionWithLimit(1);
+    await joinAs('first', session);
+    const now = FieldValue.serverTimestamp();
+    await getSessionCollection(sessionId, 'participants')
+      .doc('second')
+      .set({
+        displayName: null,
+        isBlocked: false,
+        joinedAt: now,
+        admittedAt: now,
+        lastSeenAt: now,
+      });
+    await expect(joinAs('second', session)).rejects.toMatchObject({ code: 'sessionFull' });
   });
 
   it('gives the seat of someone who left to the next joiner', async () => {

@@ -7,10 +7,16 @@ import {
   type Participant,
   type Session,
 } from '@cuelight/domain/sessions';
-import { FieldValue, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  Timestamp,
+  type DocumentReference,
+  type DocumentSnapshot,
+} from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { LRUCache } from 'lru-cache';
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { coalesceRecount } from '../core/coalesceRecount';
 import { countDocuments, parseSnapshot } from '../core/documents';
 import { getAdminFirestore } from '../core/firebaseAdmin';
@@ -28,12 +34,29 @@ interface Joiner {
   session: Session;
   reference: DocumentReference;
   participant: Participant | null;
+  /** The commit time of the admission write, until a ping or a rejoin has followed it. */
+  admissionWriteTime: Timestamp | undefined;
   waitingReference: DocumentReference;
   isWaiting: boolean;
 }
 
 // Only a hint: it spares a room with free seats the count before the write.
 const fullSessionIds = new LRUCache<string, true>({ max: 1_000, ttl: 60_000 });
+
+function getAdmissionWriteTime(participant: DocumentSnapshot): Timestamp | undefined {
+  const isLatestWrite = isDeepStrictEqual(
+    participant.get('admittedAt'),
+    participant.get('lastSeenAt'),
+  );
+  return isLatestWrite ? participant.updateTime : undefined;
+}
+
+function countPresentAt(sessionId: string, readTime: Timestamp): Promise<number> {
+  return getAdminFirestore().runTransaction(
+    (transaction) => countDocuments(queryRecentlySeen(sessionId, 'participants'), transaction),
+    { readOnly: true, readTime },
+  );
+}
 
 async function readJoiner(code: string | null, participantId: string): Promise<Joiner> {
   const sessionId = await findSessionIdByCode(code);
@@ -54,6 +77,7 @@ async function readJoiner(code: string | null, participantId: string): Promise<J
     session: parseSnapshot(sessionSchema, session),
     reference,
     participant: participant?.exists ? parseSnapshot(participantSchema, participant) : null,
+    admissionWriteTime: participant && getAdmissionWriteTime(participant),
     waitingReference,
     isWaiting: waiting?.exists === true,
   };
@@ -77,19 +101,33 @@ async function tryToAdmit(
 
   const now = FieldValue.serverTimestamp();
   const { writeTime } = await (participant
-    ? reference.update({ displayName, lastSeenAt: now })
-    : reference.set({ displayName, isBlocked: false, joinedAt: now, lastSeenAt: now }));
-  const presentCount = await getAdminFirestore().runTransaction(
-    (transaction) => countDocuments(queryRecentlySeen(sessionId, 'participants'), transaction),
-    { readOnly: true, readTime: writeTime },
-  );
+    ? reference.update({ displayName, admittedAt: now, lastSeenAt: now })
+    : reference.set({
+        displayName,
+        isBlocked: false,
+        joinedAt: now,
+        admittedAt: now,
+        lastSeenAt: now,
+      }));
+  const presentCount = await countPresentAt(sessionId, writeTime);
   if (presentCount >= audienceLimit) fullSessionIds.set(sessionId, true);
   if (presentCount <= audienceLimit) return true;
 
   await (participant
-    ? reference.update({ lastSeenAt: Timestamp.fromMillis(participant.lastSeenAt) })
+    ? reference.update({
+        lastSeenAt: Timestamp.fromMillis(isPresent(participant) ? 0 : participant.lastSeenAt),
+      })
     : reference.delete());
   return false;
+}
+
+/** An instance can die between the admission write and its undo, so that write is checked again. */
+async function hasSeat({ session, participant, admissionWriteTime }: Joiner): Promise<boolean> {
+  if (participant === null || !isPresent(participant)) return false;
+  return (
+    !admissionWriteTime ||
+    (await countPresentAt(session.id, admissionWriteTime)) <= session.audienceLimit
+  );
 }
 
 async function admitOrRefuse(joiner: Joiner, displayName: string | null): Promise<void> {
@@ -129,7 +167,7 @@ export const joinSession = implementOperation(joinSessionOperation, async (input
       throw new OperationError('identityRequired', message);
     }
     // Someone who is still present keeps their seat, so a reload works in a full room.
-    await (participant && isPresent(participant)
+    await ((await hasSeat(joiner))
       ? reference.update({ displayName, lastSeenAt: FieldValue.serverTimestamp() })
       : admitOrRefuse(joiner, displayName));
   }
