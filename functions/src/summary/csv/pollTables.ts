@@ -125,7 +125,7 @@ export async function buildParticipantsTable(
     runs.filter((run) => !run.hasAnonymousResults).map((run) => readAnswerColumn(session.id, run)),
   );
   const scoreByParticipantId = new Map(scores.map(({ id, score }) => [id, score]));
-  const defaultScore = runs.some((run) => run.isRevealed) ? 0 : null;
+  const defaultScore = runs.some((run) => run.quiz !== null) ? 0 : null;
   return [
     [
       getNameHeading(session, labels),
