@@ -24,6 +24,7 @@ const SORTED_QUERIES: Record<string, string[]> = {
   'functions/src/sessions/sweepSessions.ts': [
     'sessions status mode | lastActiveAt',
     'sessions status | closesAt',
+    'questions | -createdAt',
   ],
   'functions/src/summary/buildSummary.ts': [
     'slideVisits | shownAt',
