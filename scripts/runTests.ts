@@ -3,7 +3,7 @@ import { availableParallelism } from 'node:os';
 import { getLocalStack } from '../dev/stack/localStack';
 import { findChromium } from '../dev/stack/prerequisites';
 import { startTestStack } from '../dev/stack/startTestStack';
-import { runSupervised } from '../dev/stack/Supervisor';
+import { runSupervised, type Supervisor } from '../dev/stack/Supervisor';
 import { runCommand } from './runCommand';
 
 // Tests often wait for the emulators, so one worker more than cores pays off, up to four.
@@ -13,7 +13,7 @@ const SUITES = [
   {
     name: 'unit',
     command: 'vitest',
-    args: ['run', '--project=unit', `--maxWorkers=${WORKER_COUNT}`],
+    args: ['run', '--project=unit', `--maxWorkers=${Math.floor(WORKER_COUNT / 2)}`],
   },
   {
     name: 'emulator',
@@ -37,24 +37,38 @@ function selectSuites(requestedNames: string[]) {
   return SUITES.filter(({ name }) => requestedNames.length === 0 || requestedNames.includes(name));
 }
 
-void runSupervised(async (supervisor) => {
-  const suites = selectSuites(process.argv.slice(2));
-  if (suites.some(({ name }) => name === 'browser')) {
-    // Fails now rather than after the other suites.
-    findChromium();
-  }
-  if (suites.some(({ name }) => name !== 'unit')) {
-    const stack = getLocalStack('test');
-    console.log(`Starting the test stack. Its logs are in ${stack.logDirectory}`);
-    await startTestStack(stack, supervisor);
-  }
-
+async function runSuites(suites: typeof SUITES, supervisor: Supervisor) {
   const results = [];
   for (const { name, command, args } of suites) {
     const startMs = performance.now();
     const hasPassed = await runCommand(command, args, supervisor.signal);
     results.push({ name, hasPassed, seconds: Math.round((performance.now() - startMs) / 1000) });
   }
+  return results;
+}
+
+async function runSuitesOnNewStack(suites: typeof SUITES, supervisor: Supervisor) {
+  const stack = getLocalStack('test');
+  console.log(`Starting the test stack. Its logs are in ${stack.logDirectory}`);
+  await startTestStack(stack, supervisor);
+  return runSuites(suites, supervisor);
+}
+
+void runSupervised(async (supervisor) => {
+  const suites = selectSuites(process.argv.slice(2));
+  if (suites.some(({ name }) => name === 'browser')) {
+    // Fails now rather than after the other suites.
+    findChromium();
+  }
+
+  // The unit suite needs no stack, so it uses the CPU time that the others spend waiting for theirs.
+  const unitSuites = suites.filter(({ name }) => name === 'unit');
+  const stackSuites = suites.filter(({ name }) => name !== 'unit');
+  const resultLists = await Promise.all([
+    runSuites(unitSuites, supervisor),
+    stackSuites.length > 0 ? runSuitesOnNewStack(stackSuites, supervisor) : [],
+  ]);
+  const results = resultLists.flat();
 
   console.log();
   for (const { name, hasPassed, seconds } of results) {
