@@ -103,15 +103,13 @@ describe('the audience limit', () => {
     const { session, sessionId } = await startSessionWithLimit(1);
     await joinAs('first', session);
     const now = FieldValue.serverTimestamp();
-    await getSessionCollection(sessionId, 'participants')
-      .doc('second')
-      .set({
-        displayName: null,
-        isBlocked: false,
-        joinedAt: now,
-        admittedAt: now,
-        lastSeenAt: now,
-      });
+    await getSessionCollection(sessionId, 'participants').doc('second').set({
+      displayName: null,
+      isBlocked: false,
+      joinedAt: now,
+      admittedAt: now,
+      lastSeenAt: now,
+    });
     await expect(joinAs('second', session)).rejects.toMatchObject({ code: 'sessionFull' });
   });
 
