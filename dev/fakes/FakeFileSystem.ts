@@ -1,7 +1,6 @@
 import type {
   DownloadRequest,
   FileEntry,
-  FileRange,
   FileSystem,
   RangeUploadRequest,
   RangeUploadResponse,
@@ -67,10 +66,6 @@ export class FakeFileSystem implements FileSystem {
     this.files.delete(sourcePath);
   }
 
-  async readRange({ path, offset, length }: FileRange): Promise<Uint8Array<ArrayBuffer>> {
-    return new Uint8Array(this.readFile(path).subarray(offset, offset + length));
-  }
-
   async readTextFile(path: string): Promise<string> {
     return this.readFile(path).toString('utf8');
   }
@@ -80,8 +75,8 @@ export class FakeFileSystem implements FileSystem {
   }
 
   async uploadRange(request: RangeUploadRequest): Promise<RangeUploadResponse> {
-    const { url, method, headers, signal } = request;
-    const body = await this.readRange(request);
+    const { path, offset, length, url, method, headers, signal } = request;
+    const body = new Uint8Array(this.readFile(path).subarray(offset, offset + length));
     const response = await fetch(url, { method, headers, body, signal });
     request.onProgress?.(body.length);
     const responseHeaders: Record<string, string> = {};

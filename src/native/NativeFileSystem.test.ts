@@ -24,12 +24,12 @@ vi.mock('@dr.pogodin/react-native-fs', () => {
     unlink: async (path: string) => readFile(path) && files.delete(path),
     writeFile: async (path: string, text: string, encoding: BufferEncoding) =>
       files.set(path, Buffer.from(text, encoding)),
-    read: async (path: string, length: number, offset: number, encoding: string) => {
+    read: async (path: string, length: number, offset: number, encoding: BufferEncoding) => {
       const bytes = readFile(path).subarray(offset, offset + length);
       if (bytes.length === 0) {
         throw new Error(`offset ${offset} is at the end of ${path}`);
       }
-      return bytes.toString(encoding === 'ascii' ? 'latin1' : 'base64');
+      return bytes.toString(encoding);
     },
     moveFile: async (sourcePath: string, destinationPath: string) => {
       if (files.has(destinationPath)) {
@@ -70,15 +70,6 @@ beforeEach(() => {
 });
 
 describe('NativeFileSystem', () => {
-  it('reads bytes above 127 unchanged', async () => {
-    const bytes = await fileSystem.readRange({ path: DECK_PATH, offset: 2, length: 10 });
-    expect([...bytes]).toEqual([128, 255, 1]);
-  });
-
-  it('reads no bytes at the end of a file', async () => {
-    expect(await fileSystem.readRange({ path: DECK_PATH, offset: 5, length: 1 })).toHaveLength(0);
-  });
-
   it('accepts a missing path in deletePath', async () => {
     await expect(fileSystem.deletePath('/documents/missing')).resolves.toBeUndefined();
   });
@@ -98,13 +89,17 @@ describe('NativeFileSystem', () => {
     expect(await fileSystem.getFileUri('/cache/Q1 #2?.csv')).toBe('file:///cache/Q1%20%232%3F.csv');
   });
 
-  it('uploads only the requested range', async () => {
+  it.each([
+    ['only the requested range', 1, 3, '7f80ff'],
+    ['the rest of the file for a range that extends past its end', 2, 10, '80ff01'],
+    ['no bytes for a range at the end of the file', 5, 1, ''],
+  ])('uploads %s', async (_description, offset, length, expectedHex) => {
     vi.mocked(uploadFile).mockImplementation(async ({ path }) => ({
       status: 200,
       headers: {},
-      body: files.get(path)?.toString('hex') ?? '',
+      body: files.get(path)?.toString('hex') ?? 'missing',
     }));
-    expect((await fileSystem.uploadRange(UPLOAD)).body).toBe('7f80ff');
+    expect((await fileSystem.uploadRange({ ...UPLOAD, offset, length })).body).toBe(expectedHex);
   });
 
   it('deletes the chunk file after a failed upload', async () => {

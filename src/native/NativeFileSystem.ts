@@ -73,11 +73,6 @@ export class NativeFileSystem implements FileSystem {
     }
   }
 
-  async readRange(range: FileRange): Promise<Uint8Array> {
-    const latin1Text = await this.readEncodedRange(range, 'ascii');
-    return Uint8Array.from(latin1Text, (character) => character.charCodeAt(0));
-  }
-
   readTextFile(path: string): Promise<string> {
     return fs.readFile(path, 'utf8');
   }
@@ -90,7 +85,7 @@ export class NativeFileSystem implements FileSystem {
   async uploadRange(request: RangeUploadRequest): Promise<RangeUploadResponse> {
     const chunkPath = this.createTemporaryPath('chunk');
     try {
-      await fs.writeFile(chunkPath, await this.readEncodedRange(request, 'base64'), 'base64');
+      await fs.writeFile(chunkPath, await this.readRangeAsBase64(request), 'base64');
       return await uploadFile({ ...request, path: chunkPath });
     } finally {
       await this.deletePath(chunkPath);
@@ -114,13 +109,10 @@ export class NativeFileSystem implements FileSystem {
     return `${this.cacheDirectory}/${prefix}-${nanoid()}`;
   }
 
-  private async readEncodedRange(
-    { path, offset, length }: FileRange,
-    encoding: 'ascii' | 'base64',
-  ): Promise<string> {
+  private async readRangeAsBase64({ path, offset, length }: FileRange): Promise<string> {
     // `read` fails at the end of a file on Android, and reads to the end for length 0 on iOS.
     const availableLength = Math.min(length, (await this.getFileSize(path)) - offset);
-    return availableLength > 0 ? fs.read(path, availableLength, offset, encoding) : '';
+    return availableLength > 0 ? fs.read(path, availableLength, offset, 'base64') : '';
   }
 }
 

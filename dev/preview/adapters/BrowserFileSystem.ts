@@ -1,7 +1,6 @@
 import type {
   DownloadRequest,
   FileEntry,
-  FileRange,
   FileSystem,
   RangeUploadRequest,
   RangeUploadResponse,
@@ -92,11 +91,6 @@ export class BrowserFileSystem implements FileSystem {
   async moveFile(sourcePath: string, destinationPath: string): Promise<void> {
     await this.writeFile(destinationPath, await this.readFile(sourcePath));
     await this.deletePath(sourcePath);
-  }
-
-  async readRange({ path, offset, length }: FileRange): Promise<Uint8Array> {
-    const file = await this.readFile(path);
-    return new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
   }
 
   async readTextFile(path: string): Promise<string> {

@@ -59,8 +59,6 @@ export interface FileSystem {
   /** Replaces any file at `destinationPath`, whose directory must exist. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
 
-  /** Resolves to fewer than `length` bytes at the end of the file. */
-  readRange(range: FileRange): Promise<Uint8Array>;
   /** Reads UTF-8. Rejects if the file is missing. */
   readTextFile(path: string): Promise<string>;
   /** Writes UTF-8, replacing any existing file. The directory must exist. */
