@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { getAverageRating, getPercentage, isRunOpen } from './pollStatistics';
+import { getAverageRating, getPercentage, getResponseTotal, isRunOpen } from './pollStatistics';
 
 it('rounds a percentage to a whole number', () => {
   expect(getPercentage(97, 180)).toBe(54);
@@ -25,4 +25,18 @@ it('has no average without ratings', () => {
 
 it('treats a run as closed from its closing time on', () => {
   expect(isRunOpen({ state: 'open', closesAt: 1_000 }, 1_000)).toBe(false);
+});
+
+describe('getResponseTotal', () => {
+  it('is the audience count', () => {
+    expect(getResponseTotal(180, 214)).toBe(214);
+  });
+
+  it('is never below the response count', () => {
+    expect(getResponseTotal(180, 150)).toBe(180);
+  });
+
+  it.each([0, undefined])('is null for an audience count of %s', (audienceCount) => {
+    expect(getResponseTotal(180, audienceCount)).toBeNull();
+  });
 });

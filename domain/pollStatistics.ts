@@ -10,6 +10,17 @@ export function getAverageRating(counts: readonly number[]): number | null {
   return ratingCount === 0 ? null : ratingSum / ratingCount;
 }
 
+/**
+ * The total in "180 of 214 answered"; null without an audience count. People who answered and left
+ * are no longer in `audienceCount`, so the total is at least `responseCount`.
+ */
+export function getResponseTotal(
+  responseCount: number,
+  audienceCount: number | undefined,
+): number | null {
+  return audienceCount ? Math.max(audienceCount, responseCount) : null;
+}
+
 export function isRunOpen(
   run: { state: 'open' | 'closed'; closesAt: number | null },
   serverTimeMs: number,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { pollDraftSchema } from './polls';
+import { getPollKind, pollDraftSchema } from './polls';
 import { POLL_TYPES } from './pollTypes';
 
 const DRAFT = {
@@ -62,5 +62,20 @@ describe('pollDraftSchema', () => {
       }),
       { seed: 1 },
     );
+  });
+});
+
+describe('getPollKind', () => {
+  it('is the type of a plain poll', () => {
+    expect(getPollKind({ type: 'open', quiz: null, isWordCloud: false })).toBe('open');
+  });
+
+  it('names a word cloud', () => {
+    expect(getPollKind({ type: 'open', quiz: null, isWordCloud: true })).toBe('wordCloud');
+  });
+
+  it('names a quiz', () => {
+    const quiz = { correctChoices: [0], timeLimitSeconds: null };
+    expect(getPollKind({ type: 'multi', quiz, isWordCloud: false })).toBe('quiz');
   });
 });

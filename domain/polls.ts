@@ -8,7 +8,7 @@ import {
   MIN_POLL_OPTION_COUNT,
   MIN_QUIZ_TIME_LIMIT_SECONDS,
 } from './limits';
-import { POLL_TYPE_TRAITS, POLL_TYPES } from './pollTypes';
+import { POLL_TYPE_TRAITS, POLL_TYPES, type PollType } from './pollTypes';
 
 /** `pollSets/{pollSetId}`. A deck's poll set has the deck's id. */
 export const pollSetSchema = z.object({
@@ -100,6 +100,14 @@ export const pollDraftSchema = pollDefinitionSchema
   .extend({ question: createRequiredTextSchema(MAX_POLL_QUESTION_LENGTH) })
   .superRefine(validateOptionsAndQuiz)
   .transform(applyPollTypeTraits);
+
+/** What a presenter's list calls the poll: its type, unless it is a quiz or a word cloud. */
+export function getPollKind(
+  poll: Pick<PollDefinition, 'type' | 'quiz' | 'isWordCloud'>,
+): PollType | 'quiz' | 'wordCloud' {
+  if (poll.quiz) return 'quiz';
+  return poll.isWordCloud ? 'wordCloud' : poll.type;
+}
 
 /** Sorts by slide, then by `order`; polls that follow no slide come last. */
 export function comparePolls(first: Poll, second: Poll): number {

@@ -8,8 +8,14 @@ export function getShownRun(session: Pick<Session, 'mode' | 'runs'>): PublicRun 
 }
 
 /** Closed and, for a quiz, revealed: nothing is left to do with it. */
-export function isRunFinished(run: PublicRun): boolean {
+function isRunFinished(run: PublicRun): boolean {
   return run.state === 'closed' && (!run.isQuiz || run.correctChoices !== null);
+}
+
+/** The shown run, if it is finished. It covers the slides, so a slide change dismisses it. */
+export function findFinishedRun(session: Pick<Session, 'mode' | 'runs'>): PublicRun | null {
+  const run = getShownRun(session);
+  return run && isRunFinished(run) ? run : null;
 }
 
 interface PollOfferContext {

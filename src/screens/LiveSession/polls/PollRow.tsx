@@ -1,4 +1,4 @@
-import type { Poll } from '@cuelight/domain/polls';
+import { getPollKind, type Poll } from '@cuelight/domain/polls';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,11 +27,10 @@ export function PollRow({ sessionId, poll, latestRunId, controls }: PollRowProps
   const { t } = useTranslation('remote');
   const styles = useThemedStyles(createStyles);
   const [isExpanded, setIsExpanded] = useState(false);
-  const specialKind = poll.quiz ? 'quiz' : poll.isWordCloud && 'wordCloud';
   const details = [
     poll.afterSlideIndex !== null &&
       t('polls.afterSlide', { slideNumber: poll.afterSlideIndex + 1 }),
-    t(`polls.kinds.${specialKind || poll.type}`),
+    t(`polls.kinds.${getPollKind(poll)}`),
     latestRunId && t('polls.hasRun'),
   ];
   const openButton = (

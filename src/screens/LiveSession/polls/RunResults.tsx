@@ -1,3 +1,4 @@
+import { getResponseTotal } from '@cuelight/domain/pollStatistics';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,11 +30,10 @@ export function RunResults({ sessionId, runId, audienceKind, children }: RunResu
 
   function describeResponses(responseCount: number): string {
     const audienceCount = audienceKind === 'joined' ? metrics?.joinedCount : metrics?.audienceCount;
-    if (!audienceKind || !audienceCount) {
-      return t('polls.answerCount', { count: responseCount });
-    }
-    // People who answered and left are no longer counted as connected.
-    return t('polls.answeredOf', { responseCount, total: Math.max(audienceCount, responseCount) });
+    const total = audienceKind ? getResponseTotal(responseCount, audienceCount) : null;
+    return total === null
+      ? t('polls.answerCount', { count: responseCount })
+      : t('polls.answeredOf', { responseCount, total });
   }
 
   return (

@@ -12,7 +12,7 @@ import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useOperationMutation } from '../../../hooks/useOperationMutation';
 import { createDocumentId } from '../../../services/library/commitTransaction';
 import { LIVE_OPERATION_TIMEOUT_MS } from '../../../services/live/operationTimeout';
-import { getShownRun, isRunFinished } from '../../../services/live/pollSelection';
+import { findFinishedRun } from '../../../services/live/pollSelection';
 
 export type PollControls = ReturnType<typeof usePollControls>;
 
@@ -45,10 +45,9 @@ export function usePollControls(session: Session, isReconnecting: boolean) {
     revealQuiz: (runId: string) => reveal.mutate({ sessionId, runId }),
     setResultsShown: (runId: string, areResultsShown: boolean) =>
       setResultsShown.mutate({ sessionId, runId, areResultsShown }),
-    /** For a slide change: a finished poll would otherwise go on covering the slides. */
     dismissFinishedRun: () => {
-      const run = getShownRun(session);
-      if (run && isRunFinished(run) && !isReconnecting && !dismiss.isPending) {
+      const run = findFinishedRun(session);
+      if (run && !isReconnecting && !dismiss.isPending) {
         dismiss.mutate({ sessionId, runId: run.id });
       }
     },

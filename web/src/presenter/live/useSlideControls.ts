@@ -1,4 +1,4 @@
-import { getShownRun, isRunFinished } from '../../../../src/services/live/pollSelection';
+import { findFinishedRun } from '../../../../src/services/live/pollSelection';
 import type { SessionRemote } from '../../../../src/services/live/SessionRemote';
 import { updateSessionSettings } from '../../../../src/services/live/sessionWrites';
 import { useKeyDown } from '../../shared/hooks/useKeyDown';
@@ -14,10 +14,9 @@ export function useSlideControls(remote: SessionRemote) {
   const { session, isReconnecting } = useLiveSession();
   const { dismissRun } = useRunOperations();
 
-  // A finished poll would otherwise go on covering the slides.
   function dismissFinishedRun() {
-    const run = getShownRun(session);
-    if (run && isRunFinished(run) && !isReconnecting) dismissRun(run.id).catch(showErrorToast);
+    const run = findFinishedRun(session);
+    if (run && !isReconnecting) dismissRun(run.id).catch(showErrorToast);
   }
 
   const controls = {

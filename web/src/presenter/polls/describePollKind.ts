@@ -1,7 +1,6 @@
-import type { PollDefinition } from '@cuelight/domain/polls';
+import { getPollKind, type PollDefinition } from '@cuelight/domain/polls';
 import { t } from '../translations';
 
 export function describePollKind(poll: PollDefinition): string {
-  if (poll.quiz) return t('polls.kinds.quiz');
-  return t(poll.isWordCloud ? 'polls.kinds.wordCloud' : `polls.kinds.${poll.type}`);
+  return t(`polls.kinds.${getPollKind(poll)}`);
 }

@@ -1,3 +1,4 @@
+import { getResponseTotal } from '@cuelight/domain/pollStatistics';
 import type { AudienceMetrics, Session } from '@cuelight/domain/sessions';
 import { tCommon } from '../localization';
 
@@ -8,8 +9,8 @@ export function describeResponseCount(
   metrics: AudienceMetrics | null | undefined,
 ): string {
   const audienceCount = mode === 'survey' ? metrics?.joinedCount : metrics?.audienceCount;
-  if (!audienceCount) return tCommon('poll.answerCount', { count: responseCount });
-  // People who answered and left are no longer counted as connected.
-  const total = Math.max(audienceCount, responseCount);
-  return tCommon('poll.answeredOf', { responseCount, total });
+  const total = getResponseTotal(responseCount, audienceCount);
+  return total === null
+    ? tCommon('poll.answerCount', { count: responseCount })
+    : tCommon('poll.answeredOf', { responseCount, total });
 }
