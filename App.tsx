@@ -1,5 +1,5 @@
 import type { InitialState } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -9,7 +9,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 
 import { CrashNotice } from './src/components/CrashNotice';
 import { ColorSchemeProvider } from './src/contexts/ColorSchemeProvider';
-import { DependenciesProvider } from './src/contexts/DependenciesProvider';
+import { DependenciesProvider, useDependencies } from './src/contexts/DependenciesProvider';
 import { LocalizationProvider } from './src/contexts/LocalizationProvider';
 import { OpenModalsProvider } from './src/contexts/OpenModalsProvider';
 import { QueryCacheProvider } from './src/contexts/QueryCacheProvider';
@@ -56,13 +56,19 @@ export function App({ dependencies, initialNavigationState }: AppProps) {
 }
 
 function PreferenceProviders({ children }: { children: ReactNode }) {
+  const { systemAppearance } = useDependencies();
   const appearance = useAppSelector((state) => state.preferences.appearance);
   const storedLanguage = useAppSelector((state) => state.preferences.language);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const forcedScheme = appearance === 'system' ? null : appearance;
+
+  useEffect(() => {
+    systemAppearance.overrideColorScheme(forcedScheme);
+  }, [systemAppearance, forcedScheme]);
 
   return (
     <LocalizationProvider language={selectLanguage(storedLanguage, getDeviceLocale())}>
-      <ColorSchemeProvider scheme={appearance === 'system' ? systemScheme : appearance}>
+      <ColorSchemeProvider scheme={forcedScheme ?? systemScheme}>
         <ReducedMotionProvider>{children}</ReducedMotionProvider>
       </ColorSchemeProvider>
     </LocalizationProvider>

@@ -12,6 +12,7 @@ import type { Haptics } from './services/device/Haptics';
 import type { MicrophonePermission } from './services/device/MicrophonePermission';
 import type { NetworkMonitor } from './services/device/NetworkMonitor';
 import type { ShareSheet } from './services/device/ShareSheet';
+import type { SystemAppearance } from './services/device/SystemAppearance';
 import type { WakeLock } from './services/device/WakeLock';
 import type { FirebaseServices } from './services/firebaseServices';
 import type { MediaStore } from './services/media/MediaStore';
@@ -27,6 +28,7 @@ export interface DeviceDependencies {
   microphonePermission: MicrophonePermission;
   networkMonitor: NetworkMonitor;
   shareSheet: ShareSheet;
+  systemAppearance: SystemAppearance;
   wakeLock: WakeLock;
   /** Fills its parent. */
   EmbeddedVideoPlayer: ComponentType<EmbeddedVideoPlayerProps>;

@@ -6,6 +6,7 @@ import {
   FakeHaptics,
   FakeMicrophonePermission,
   FakeShareSheet,
+  FakeSystemAppearance,
   FakeWakeLock,
 } from './deviceSpies';
 import { FakeAudioRecorder } from './FakeAudioRecorder';
@@ -25,6 +26,7 @@ export function createFakeDeviceDependencies() {
     microphonePermission: new FakeMicrophonePermission(),
     networkMonitor: new FakeNetworkMonitor(),
     shareSheet: new FakeShareSheet(fileSystem),
+    systemAppearance: new FakeSystemAppearance(),
     wakeLock: new FakeWakeLock(),
     EmbeddedVideoPlayer: FakeEmbeddedVideoPlayer,
   } satisfies DeviceDependencies;

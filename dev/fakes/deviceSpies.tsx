@@ -10,7 +10,9 @@ import type {
   MicrophonePermissionStatus,
 } from '../../src/services/device/MicrophonePermission';
 import type { SharedFile, SharedLink, ShareSheet } from '../../src/services/device/ShareSheet';
+import type { SystemAppearance } from '../../src/services/device/SystemAppearance';
 import type { WakeLock } from '../../src/services/device/WakeLock';
+import type { ColorScheme } from '../../src/styles/designTokens';
 import type { FakeFileSystem } from './FakeFileSystem';
 
 export class FakeShareSheet implements ShareSheet {
@@ -42,6 +44,14 @@ export class FakeHaptics implements Haptics {
 
   play(effect: HapticEffect): void {
     this.playedEffects.push(effect);
+  }
+}
+
+export class FakeSystemAppearance implements SystemAppearance {
+  scheme: ColorScheme | null = null;
+
+  overrideColorScheme(scheme: ColorScheme | null): void {
+    this.scheme = scheme;
   }
 }
 

@@ -7,6 +7,7 @@ import { NativeHaptics } from './NativeHaptics';
 import { NativeMicrophonePermission } from './NativeMicrophonePermission';
 import { NativeNetworkMonitor } from './NativeNetworkMonitor';
 import { NativeShareSheet } from './NativeShareSheet';
+import { NativeSystemAppearance } from './NativeSystemAppearance';
 import { NativeVideoPlayer } from './NativeVideoPlayer';
 import { NativeWakeLock } from './NativeWakeLock';
 import { NitroAudioRecorder } from './NitroAudioRecorder';
@@ -23,6 +24,7 @@ export function createNativeDeviceDependencies(): DeviceDependencies {
     microphonePermission: new NativeMicrophonePermission(),
     networkMonitor: new NativeNetworkMonitor(),
     shareSheet: new NativeShareSheet(),
+    systemAppearance: new NativeSystemAppearance(),
     wakeLock: new NativeWakeLock(),
     EmbeddedVideoPlayer: NativeVideoPlayer,
   };

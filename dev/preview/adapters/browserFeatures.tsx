@@ -3,6 +3,7 @@ import type { Clipboard } from '../../../src/services/device/Clipboard';
 import type { EmbeddedVideoPlayerProps } from '../../../src/services/device/EmbeddedVideoPlayer';
 import type { Haptics } from '../../../src/services/device/Haptics';
 import type { MicrophonePermission } from '../../../src/services/device/MicrophonePermission';
+import type { SystemAppearance } from '../../../src/services/device/SystemAppearance';
 import type { WakeLock } from '../../../src/services/device/WakeLock';
 import { showNotice } from './showNotice';
 
@@ -18,6 +19,12 @@ export const browserHaptics: Haptics = {
     if ('vibrate' in navigator && navigator.userActivation.hasBeenActive) {
       navigator.vibrate(VIBRATION_DURATION_MS);
     }
+  },
+};
+
+export const browserSystemAppearance: SystemAppearance = {
+  overrideColorScheme(scheme) {
+    document.documentElement.style.colorScheme = scheme ?? '';
   },
 };
 

@@ -7,6 +7,7 @@ import {
   browserClipboard,
   browserHaptics,
   browserMicrophonePermission,
+  browserSystemAppearance,
   browserWakeLock,
   IframeVideoPlayer,
 } from './browserFeatures';
@@ -25,6 +26,7 @@ export function createBrowserDeviceDependencies(): DeviceDependencies {
     microphonePermission: browserMicrophonePermission,
     networkMonitor: browserNetworkMonitor,
     shareSheet: new BrowserShareSheet(fileSystem),
+    systemAppearance: browserSystemAppearance,
     wakeLock: browserWakeLock,
     EmbeddedVideoPlayer: IframeVideoPlayer,
   };

@@ -4,6 +4,7 @@ import { FakeBilling } from '../../../dev/FakeBilling';
 import { createReadyDeck } from '../../../test/support/decks';
 import { renderRecordingRemote } from '../../../test/support/jest/recordingSteps';
 import { renderApp } from '../../../test/support/jest/renderApp';
+import { pressControl } from '../../../test/support/jest/screenSteps';
 import { fillField, pressButton } from '../../../test/support/jest/signInSteps';
 import { createAccount, createPresenter, type Account } from '../../../test/support/presenters';
 import { getAccountToken, getProfile } from '../../../test/support/stores';
@@ -75,6 +76,17 @@ describe('Settings', () => {
     await pressText('Appearance');
     await pressText('Dark');
     expect(screen.getByTestId('settings-screen')).toHaveStyle({ backgroundColor: '#000000' });
+  });
+
+  it('gives system dialogs the chosen appearance until it follows the device again', async () => {
+    const { dependencies } = await renderSettings(await createAccount());
+    await pressText('Appearance');
+    await pressControl('Dark', 'radio');
+    expect(dependencies.systemAppearance).toMatchObject({ scheme: 'dark' });
+
+    await pressText('Appearance');
+    await pressControl('System', 'radio');
+    expect(dependencies.systemAppearance).toMatchObject({ scheme: null });
   });
 
   it('keeps the chosen language after a restart', async () => {
