@@ -1,9 +1,11 @@
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
 import {
   getMediaFileUrl,
   getSlideImageUrl,
   type SlideImageWidth,
 } from '@cuelight/domain/mediaPaths';
-import type { FileSystem } from '../src/services/device/FileSystem';
 import {
   UploadError,
   type MediaStore,
@@ -11,6 +13,7 @@ import {
   type UploadProgress,
   type UploadProgressListener,
 } from '../src/services/media/MediaStore';
+import type { FakeFileSystem } from './fakes/FakeFileSystem';
 
 interface HeldUpload {
   totalBytes: number;
@@ -20,8 +23,9 @@ interface HeldUpload {
 }
 
 /**
- * Sends nothing, and lets a screen test hold, advance and fail an upload. A test that converts or
- * renders needs `TusMediaStore` and the real media server.
+ * Keeps uploaded files in a local directory, and lets a screen test hold, advance and fail an
+ * upload. Cloud Functions cannot see these files: a test that converts or renders needs
+ * `TusMediaStore` and the real media server.
  */
 export class FakeMediaStore implements MediaStore {
   /** The remote path of every upload that was started or resumed, in order. */
@@ -30,11 +34,12 @@ export class FakeMediaStore implements MediaStore {
   private readonly queuedLocalPaths = new Map<string, string>();
   private readonly completions = new Map<string, Promise<void>>();
   private readonly heldUploads = new Map<string, HeldUpload>();
+  private directory: Promise<string> | undefined;
   private isHolding = false;
   private nextErrorCode: UploadErrorCode | null = null;
 
   constructor(
-    private readonly fileSystem: Pick<FileSystem, 'getFileSize'>,
+    private readonly fileSystem: FakeFileSystem,
     private readonly mediaUrl: string,
   ) {}
 
@@ -70,6 +75,7 @@ export class FakeMediaStore implements MediaStore {
 
   async delete(path: string): Promise<void> {
     await this.cancel(path);
+    await rm(await this.getStoredFilePath(path), { force: true });
   }
 
   /** Uploads stop before their first byte until `releaseUploads`. */
@@ -99,6 +105,11 @@ export class FakeMediaStore implements MediaStore {
     this.nextErrorCode = code;
   }
 
+  async getStoredFilePath(remotePath: string): Promise<string> {
+    this.directory ??= mkdtemp(join(tmpdir(), 'cuelight-fake-media-'));
+    return join(await this.directory, remotePath);
+  }
+
   private async transfer(remotePath: string, onProgress?: UploadProgressListener): Promise<void> {
     const path = this.queuedLocalPaths.get(remotePath);
     if (path === undefined) {
@@ -120,6 +131,10 @@ export class FakeMediaStore implements MediaStore {
       }).finally(() => this.heldUploads.delete(remotePath));
     }
 
+    const content = this.fileSystem.readFile(path);
+    const storedFilePath = await this.getStoredFilePath(remotePath);
+    await mkdir(dirname(storedFilePath), { recursive: true });
+    await writeFile(storedFilePath, content);
     this.queuedLocalPaths.delete(remotePath);
     onProgress?.({ sentBytes: totalBytes, totalBytes, isWaitingForNetwork: false });
   }
