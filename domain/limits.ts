@@ -16,9 +16,11 @@ export const MAX_OPEN_ANSWER_LENGTH = 280;
 export const MIN_QUIZ_TIME_LIMIT_SECONDS = 5;
 export const MAX_QUIZ_TIME_LIMIT_SECONDS = 300;
 export const MAX_SURVEY_POLL_COUNT = 50;
+export const MAX_LEADERBOARD_ENTRY_COUNT = 10;
 
 export const MAX_QUESTION_LENGTH = 280;
 export const MAX_QUESTIONS_PER_MINUTE = 5;
+export const FEEDBACK_RATINGS = [1, 2, 3, 4, 5];
 export const MAX_FEEDBACK_COMMENT_LENGTH = 500;
 export const MIN_PHONE_DIGIT_COUNT = 7;
 export const MAX_PHONE_DIGIT_COUNT = 15;

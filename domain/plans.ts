@@ -8,7 +8,7 @@ export interface PlanLimits {
   canExportCsv: boolean;
 }
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const MAX_RECORDING_DURATION_MS = 90 * 60_000;
 

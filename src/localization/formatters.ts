@@ -1,5 +1,6 @@
 import { formatClock } from '@cuelight/domain/formatClock';
 import type { Language } from '@cuelight/domain/languages';
+import { BYTES_PER_MEGABYTE } from '@cuelight/domain/plans';
 import type { Locale } from 'date-fns';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
@@ -13,7 +14,6 @@ import type { TFunction } from 'i18next';
 const DATE_LOCALES: Record<Language, Locale> = { en: enGB, es, de };
 
 const BYTES_PER_KILOBYTE = 1024;
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export function createFormatters(language: Language, t: TFunction) {
   const locale = DATE_LOCALES[language];

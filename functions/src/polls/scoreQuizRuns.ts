@@ -1,4 +1,5 @@
 import { getSessionPath } from '@cuelight/domain/firestorePaths';
+import { MAX_LEADERBOARD_ENTRY_COUNT } from '@cuelight/domain/limits';
 import type { LeaderboardEntry, Score } from '@cuelight/domain/pollRuns';
 import { sessionSchema, type Session } from '@cuelight/domain/sessions';
 import { getDocument } from '../core/documents';
@@ -10,7 +11,6 @@ import { listResponses } from './listResponses';
 import { calculateScores } from './quizScores';
 import { getRun, listRuns, updateRuns } from './runDocuments';
 
-const LEADERBOARD_SIZE = 10;
 const VISIBLE_STUDENT_ID_LENGTH = 3;
 
 /** The whole room sees the leaderboard, so it shows no abusive name and no whole student id. */
@@ -65,7 +65,7 @@ export async function scoreQuizRuns(
       areResultsShown: run.areResultsShown || run.showResultsToAudience,
     }));
     const leaderboard = scores
-      .slice(0, LEADERBOARD_SIZE)
+      .slice(0, MAX_LEADERBOARD_ENTRY_COUNT)
       .map(({ id, score, rank, displayName }): LeaderboardEntry => ({
         id,
         score,

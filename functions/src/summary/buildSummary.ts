@@ -1,5 +1,6 @@
 import { timestampSchema } from '@cuelight/domain/fields';
 import { getAudienceMetricsPath } from '@cuelight/domain/firestorePaths';
+import { FEEDBACK_RATINGS, MAX_LEADERBOARD_ENTRY_COUNT } from '@cuelight/domain/limits';
 import { getPercentage } from '@cuelight/domain/pollStatistics';
 import { leaderboardEntrySchema } from '@cuelight/domain/pollRuns';
 import { questionSchema } from '@cuelight/domain/questions';
@@ -16,8 +17,6 @@ import { summarizeSlides, type SlideActivity } from './summarizeSlides';
 
 const MAX_AUDIENCE_SAMPLE_COUNT = 120;
 const MAX_COMMENT_COUNT = 500;
-const LEADERBOARD_SIZE = 10;
-const RATINGS = [1, 2, 3, 4, 5];
 
 const visitSchema = z.object({ slideIndex: z.int(), shownAt: timestampSchema });
 const sampleSchema = z.object({ sampledAt: timestampSchema, audienceCount: z.int() });
@@ -61,7 +60,7 @@ export async function buildSummary(session: Session): Promise<SessionSummary> {
     ),
     queryDocuments(
       leaderboardEntrySchema,
-      getSessionCollection(sessionId, 'scores').orderBy('rank').limit(LEADERBOARD_SIZE),
+      getSessionCollection(sessionId, 'scores').orderBy('rank').limit(MAX_LEADERBOARD_ENTRY_COUNT),
     ),
     listFeedback(sessionId),
     countDocuments(getAdminFirestore().collection('leads').where('sessionId', '==', sessionId)),
@@ -98,7 +97,7 @@ export async function buildSummary(session: Session): Promise<SessionSummary> {
     audienceSamples: downsampleAudience(audienceSamples),
     leaderboard,
     feedback: {
-      ratingCounts: RATINGS.map(
+      ratingCounts: FEEDBACK_RATINGS.map(
         (rating) => feedback.filter((entry) => entry.rating === rating).length,
       ),
       comments: feedback

@@ -1,10 +1,9 @@
+import { FEEDBACK_RATINGS } from '@cuelight/domain/limits';
 import { mdiStar, mdiStarOutline } from '@mdi/js';
 import { useId } from 'preact/hooks';
 import { Icon } from '../../shared/components/Icon';
 import { tCommon } from '../../shared/localization';
 import './StarRatingInput.css';
-
-const RATINGS = [1, 2, 3, 4, 5];
 
 interface StarRatingInputProps {
   label: string;
@@ -16,7 +15,7 @@ export function StarRatingInput({ label, rating, onChange }: StarRatingInputProp
   const groupName = useId();
   return (
     <div class="star-rating" role="radiogroup" aria-label={label}>
-      {RATINGS.map((count) => {
+      {FEEDBACK_RATINGS.map((count) => {
         const isFilled = rating !== null && count <= rating;
         return (
           <label key={count} data-filled={isFilled}>

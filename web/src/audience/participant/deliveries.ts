@@ -17,7 +17,7 @@ import {
 } from 'firebase/firestore';
 import { callOperation } from '../../../../src/services/callOperation';
 import type { FirebaseServices } from '../../../../src/services/firebaseServices';
-import { parseSnapshot } from '../../shared/hooks/useSnapshots';
+import { parseSnapshot } from '../../../../src/services/subscriptions';
 import type { ConnectionMonitor } from './ConnectionMonitor';
 import { isWriteAllowed } from './isWriteAllowed';
 import type {

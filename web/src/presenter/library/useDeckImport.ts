@@ -1,12 +1,15 @@
 import { getErrorCode } from '@cuelight/domain/errors';
-import { getEffectivePlan, PLAN_LIMITS, type PlanLimits } from '@cuelight/domain/plans';
+import {
+  BYTES_PER_MEGABYTE,
+  getEffectivePlan,
+  PLAN_LIMITS,
+  type PlanLimits,
+} from '@cuelight/domain/plans';
 import { useState } from 'preact/hooks';
 import { getErrorMessage } from '../../shared/errorMessages';
 import { formatNumber } from '../../shared/localization';
 import { usePresenter } from '../PresenterContext';
 import { t } from '../translations';
-
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export function formatMegabytes(sizeBytes: number): string {
   const options = { style: 'unit', unit: 'megabyte', maximumFractionDigits: 1 } as const;

@@ -1,13 +1,13 @@
 import {
   doc,
   onSnapshot,
-  type DocumentSnapshot,
   type Firestore,
   type FirestoreError,
   type Query,
 } from 'firebase/firestore';
 import { useEffect, useMemo, useState } from 'preact/hooks';
 import type * as z from 'zod';
+import { parseSnapshot } from '../../../../src/services/subscriptions';
 
 const RESUBSCRIBE_DELAY_MS = 3_000;
 
@@ -57,13 +57,6 @@ function useSubscription<Data>(subscribe: Subscribe<Data> | null): SnapshotState
   }, [subscribe]);
 
   return latest?.source === subscribe ? latest.state : LOADING_STATE;
-}
-
-export function parseSnapshot<Schema extends z.ZodType>(
-  schema: Schema,
-  snapshot: DocumentSnapshot,
-): z.output<Schema> {
-  return schema.parse({ ...snapshot.data({ serverTimestamps: 'estimate' }), id: snapshot.id });
 }
 
 /** Listens to the document at `path`, unless it is null. `data` is null if it does not exist. */
