@@ -8,7 +8,7 @@ export const THUMBNAIL_WIDTH = 480 satisfies SlideImageWidth;
 export const IMAGE_TOKEN_LENGTH = 22;
 
 /** An upload is stored under one file name derived from its path; file names hold 255 bytes. */
-export const MAX_MEDIA_PATH_LENGTH = 240;
+const MAX_MEDIA_PATH_LENGTH = 240;
 
 const MEDIA_COLLECTIONS = ['decks', 'sessions', 'recordings'] as const;
 export type MediaCollection = (typeof MEDIA_COLLECTIONS)[number];
@@ -69,7 +69,7 @@ export function getRecordingDirectory(ownerId: string, recordingId: string): str
   return `${ownerId}/recordings/${recordingId}`;
 }
 
-export function getAudioDirectory(ownerId: string, recordingId: string): string {
+function getAudioDirectory(ownerId: string, recordingId: string): string {
   return `${getRecordingDirectory(ownerId, recordingId)}/audio`;
 }
 

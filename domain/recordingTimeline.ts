@@ -1,7 +1,7 @@
 import type { SlideChange } from './recordings';
 
 /** A slide that was on screen for less than this was passed on the way to another one. */
-export const MIN_CHAPTER_DURATION_MS = 1_500;
+const MIN_CHAPTER_DURATION_MS = 1_500;
 export const MAX_CHAPTER_COUNT = 300;
 const MAX_CHAPTER_TITLE_LENGTH = 80;
 

@@ -53,8 +53,7 @@ export const chapterSchema = z.object({
 });
 export type Chapter = z.infer<typeof chapterSchema>;
 
-export const renderErrorSchema = z.enum(['audioUnreadable', 'renderFailed']);
-export type RenderError = z.infer<typeof renderErrorSchema>;
+const renderErrorSchema = z.enum(['audioUnreadable', 'renderFailed']);
 
 /** The server first hears of a recording when it is submitted, so `recording` is local only. */
 export const serverRecordingStatusSchema = z.enum(['uploading', 'rendering', 'ready', 'failed']);

@@ -6,7 +6,7 @@ const execFileAsync = promisify(execFile);
 const SAMPLING_INTERVAL_MS = 10;
 const ANALYSIS_SAMPLE_RATE = 8_000;
 
-export const SLIDE_COLORS = {
+const SLIDE_COLORS = {
   red: [255, 0, 0],
   green: [0, 255, 0],
   blue: [0, 0, 255],

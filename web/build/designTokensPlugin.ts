@@ -43,7 +43,7 @@ function formatFont(style: { fontSize: number; fontWeight: string; lineHeight?: 
   return `${style.fontWeight} ${fontSize}/${lineHeight.toFixed(2)} var(--font-family)`;
 }
 
-export function createDesignTokensCss(): string {
+function createDesignTokensCss(): string {
   return `
 :root {
   ${declareColors('light')}

@@ -13,7 +13,7 @@ import { getAdminFirestore } from '../core/firebaseAdmin';
 import { updateImportState } from './deckState';
 
 /** How long a job may wait for a free converter instance. */
-export const QUEUE_TIMEOUT_MS = 10 * 60_000;
+const QUEUE_TIMEOUT_MS = 10 * 60_000;
 /** A running job renews its lease; once the lease has expired, its process counts as dead. */
 export const LEASE_DURATION_MS = 90_000;
 

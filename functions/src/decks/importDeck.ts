@@ -24,7 +24,7 @@ import {
   retireRevision,
 } from './revisionPins';
 
-export const MAX_CONVERSIONS_PER_HOUR = 100;
+const MAX_CONVERSIONS_PER_HOUR = 100;
 
 function createUploadingRevision(fileSize: number) {
   const { id } = getRetiredRevisionCollection().doc();

@@ -121,7 +121,7 @@ export async function getMediaFileSize(path: string): Promise<number | null> {
   }
 }
 
-export async function copyMediaFile(sourcePath: string, destinationPath: string): Promise<void> {
+async function copyMediaFile(sourcePath: string, destinationPath: string): Promise<void> {
   const content = Buffer.from(JSON.stringify({ sourcePath, destinationPath }));
   await sendCommand(() => ({ method: 'POST', route: 'copies', body: createBufferBody(content) }));
 }

@@ -20,7 +20,7 @@ const storedRunSchema = pollRunSchema.extend({ publishedResponseCount: z.int() }
  * Every listener reads each update of the public results. Past the first responses they move in
  * steps of 5%, so that one answer in a large room does not cost a read for everyone.
  */
-export function isPublicUpdateDue(responseCount: number, publishedResponseCount: number): boolean {
+function isPublicUpdateDue(responseCount: number, publishedResponseCount: number): boolean {
   return (
     responseCount <= EXACT_PUBLIC_RESPONSE_COUNT ||
     responseCount >= publishedResponseCount * PUBLIC_RESULTS_GROWTH_FACTOR

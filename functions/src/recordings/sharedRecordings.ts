@@ -13,7 +13,7 @@ import { createDownloadToken } from '../media/mediaTokens';
 import { getRecordingCollection } from './recordingDocuments';
 
 /** How long a copied video URL outlives the share link. The page renews its own. */
-export const SHARED_VIDEO_URL_LIFETIME_SECONDS = 60 * 60;
+const SHARED_VIDEO_URL_LIFETIME_SECONDS = 60 * 60;
 
 function getPosterUrl(posterImagePath: string): string {
   return getMediaFileUrl(getMediaUrl(), getPosterFilePath(posterImagePath));

@@ -6,7 +6,7 @@ import { claimAccount } from './authUsers';
 import { consumeSignInCode } from './signInCodes';
 
 export const GUESS_LIMIT_PER_EMAIL = { maxRequestCount: 10, windowMs: 15 * 60_000 };
-export const GUESS_LIMIT_PER_IP_ADDRESS = { maxRequestCount: 120, windowMs: 15 * 60_000 };
+const GUESS_LIMIT_PER_IP_ADDRESS = { maxRequestCount: 120, windowMs: 15 * 60_000 };
 
 export const redeemSignInCode = implementOperation(
   redeemSignInCodeOperation,

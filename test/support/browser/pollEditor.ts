@@ -47,7 +47,7 @@ export async function fillPollEditor(app: Page, poll: PollInput): Promise<void> 
 }
 
 /** Fills the open Poll editor, saves, and waits until the editor has closed. */
-export async function submitPollEditor(app: Page, poll: PollInput): Promise<void> {
+async function submitPollEditor(app: Page, poll: PollInput): Promise<void> {
   await fillPollEditor(app, poll);
   await app.getByRole('button', { name: 'Save poll' }).click();
   await expect(app.getByTestId('poll-editor-screen')).toBeHidden();

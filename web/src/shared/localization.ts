@@ -17,7 +17,7 @@ declare module 'i18next' {
 }
 
 /** Returns the first supported language among BCP 47 `locales`, or English. */
-export function selectLanguage(locales: readonly string[]): Language {
+function selectLanguage(locales: readonly string[]): Language {
   const supportedLanguages = locales.flatMap((locale) =>
     LANGUAGES.filter((candidate) => candidate === locale.split('-')[0]?.toLowerCase()),
   );

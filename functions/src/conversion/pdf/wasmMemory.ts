@@ -6,7 +6,7 @@ export type Pdfium = WrappedPdfiumModule;
 export const NULL_POINTER = 0;
 const FIELD_BYTES = 4;
 
-export function allocateMemory({ pdfium }: Pdfium, byteCount: number): number {
+function allocateMemory({ pdfium }: Pdfium, byteCount: number): number {
   const pointer = pdfium.wasmExports.malloc(byteCount);
   if (pointer === NULL_POINTER) {
     throw new DeckConversionError(
