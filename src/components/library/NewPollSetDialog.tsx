@@ -8,7 +8,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFirestoreMutation } from '../../hooks/useFirestoreMutation';
 import type { ModalState } from '../../hooks/useModal';
 import { useAppNavigation } from '../../navigation/routes';
-import { createDocumentId } from '../../services/library/commitTransaction';
+import { createDocumentId } from '../../services/createDocumentId';
 import { createPollSet, duplicatePollSet } from '../../services/library/pollSetWrites';
 import { truncateText } from '../../utils/truncateText';
 import { TitleDialog } from './TitleDialog';

@@ -6,7 +6,7 @@ import { useDeckUploadQueue } from '../../hooks/useDeckUploadQueue';
 import { useEffectivePlan } from '../../hooks/useEffectivePlan';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import type { PickedDocument } from '../../services/device/DocumentPicker';
-import { createDocumentId } from '../../services/library/commitTransaction';
+import { createDocumentId } from '../../services/createDocumentId';
 import { requestDeckUpload } from '../../services/library/deckImport';
 
 interface ImportAttempt {

@@ -16,7 +16,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFirestoreMutation } from '../../hooks/useFirestoreMutation';
 import { useAppNavigation } from '../../navigation/routes';
-import { createDocumentId } from '../../services/library/commitTransaction';
+import { createDocumentId } from '../../services/createDocumentId';
 import { getNextOrder, savePoll } from '../../services/library/pollWrites';
 import { space } from '../../styles/designTokens';
 import { AnswerFields } from './AnswerFields';

@@ -1,11 +1,5 @@
 import { OperationError } from '@cuelight/domain/errors';
-import {
-  collection,
-  doc,
-  runTransaction,
-  type Firestore,
-  type Transaction,
-} from 'firebase/firestore';
+import { runTransaction, type Firestore, type Transaction } from 'firebase/firestore';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 const MAX_ATTEMPT_COUNT = 3;
@@ -39,9 +33,4 @@ export function commitTransaction(
       .finally(() => clearTimeout(timer))
       .then(resolve, reject);
   });
-}
-
-/** An id chosen before the first attempt makes a repeated attempt write the same document. */
-export function createDocumentId(firestore: Firestore): string {
-  return doc(collection(firestore, 'decks')).id;
 }

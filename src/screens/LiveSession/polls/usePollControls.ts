@@ -10,7 +10,7 @@ import type { Session } from '@cuelight/domain/sessions';
 import { useDependencies } from '../../../contexts/DependenciesProvider';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useOperationMutation } from '../../../hooks/useOperationMutation';
-import { createDocumentId } from '../../../services/library/commitTransaction';
+import { createDocumentId } from '../../../services/createDocumentId';
 import { LIVE_OPERATION_TIMEOUT_MS } from '../../../services/live/operationTimeout';
 import { findFinishedRun } from '../../../services/live/pollSelection';
 

@@ -3,7 +3,7 @@ import type { PlanLimits } from '@cuelight/domain/plans';
 import { signal } from '@preact/signals';
 import { callOperation } from '../../../../src/services/callOperation';
 import type { FirebaseServices } from '../../../../src/services/firebaseServices';
-import { createDocumentId } from '../../../../src/services/library/commitTransaction';
+import { createDocumentId } from '../../../../src/services/createDocumentId';
 import {
   requestDeckUpload,
   uploadDeckFile,

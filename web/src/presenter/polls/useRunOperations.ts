@@ -6,7 +6,7 @@ import {
   setResultsShownOperation,
 } from '@cuelight/domain/operations/polls';
 import { callOperation } from '../../../../src/services/callOperation';
-import { createDocumentId } from '../../../../src/services/library/commitTransaction';
+import { createDocumentId } from '../../../../src/services/createDocumentId';
 import { LIVE_OPERATION_TIMEOUT_MS } from '../../../../src/services/live/operationTimeout';
 import { useLiveSession } from '../live/LiveSessionContext';
 import { usePresenter } from '../PresenterContext';

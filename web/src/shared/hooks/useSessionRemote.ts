@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase/firestore';
 import { useEffect, useMemo, useState } from 'preact/hooks';
-import { createDocumentId } from '../../../../src/services/library/commitTransaction';
+import { createDocumentId } from '../../../../src/services/createDocumentId';
 import { SessionRemote } from '../../../../src/services/live/SessionRemote';
 import { browserNetworkMonitor } from '../browserNetworkMonitor';
 
