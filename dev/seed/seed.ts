@@ -39,7 +39,7 @@ async function createSampleData(presenter: Presenter): Promise<void> {
   await createPastSession(presenter, await importSampleDeck(presenter));
 }
 
-async function seed(): Promise<void> {
+async function createDevLogins(): Promise<void> {
   if (!(await hasAccount(DEV_LOGINS.free.email))) {
     await createAccount({ ...DEV_LOGINS.free, plan: 'free', displayName: 'Free presenter' });
   }
@@ -51,4 +51,4 @@ async function seed(): Promise<void> {
   }
 }
 
-void seed().finally(closeClients);
+void createDevLogins().finally(closeClients);

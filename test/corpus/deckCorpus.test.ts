@@ -5,7 +5,7 @@ import { describe, expect, it } from 'vitest';
 import * as z from 'zod';
 import type { ConversionResult } from '../../functions/src/conversion/conversionTypes';
 import { convertDeckFile } from '../../functions/src/conversion/convertDeckFile';
-import { createTestDirectory, getColourShare, getSlides } from '../support/conversionRuns';
+import { createTestDirectory, getColorFraction, getSlides } from '../support/conversionRuns';
 
 const CORPUS_TIMEOUT_MS = 300_000;
 
@@ -35,7 +35,7 @@ const CONTENT_CHECKS: Record<string, (result: ConversionResult) => void | Promis
   'keynote-6-talk-with-notes.key': async (result) => {
     expect(listLowResolutionIndexes(result)).toEqual([]);
     // The master's sample photo would cover a third of this black slide.
-    expect(await getColourShare(getSlides(result)[8], 'black')).toBeGreaterThan(0.8);
+    expect(await getColorFraction(getSlides(result)[8], 'black')).toBeGreaterThan(0.8);
   },
   'keynote-6-bundle-skipped-slides.key': (result) => {
     expect(listLowResolutionIndexes(result)).toEqual([]);

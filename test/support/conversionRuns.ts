@@ -57,15 +57,15 @@ export function createSolidImage(background: string, width = 320, height = 180):
     .toBuffer();
 }
 
-export type Colour = 'red' | 'green' | 'blue' | 'black';
+type Color = 'red' | 'green' | 'blue' | 'black';
 
-/** Returns the fraction of a slide's pixels that are close to a colour. */
-export async function getColourShare(
+/** Returns the fraction of a slide's pixels that are close to `color`. */
+export async function getColorFraction(
   slide: ConvertedSlide | undefined,
-  colour: Colour,
+  color: Color,
 ): Promise<number> {
   const pixels = await sharp(slide?.imagePaths.medium).removeAlpha().raw().toBuffer();
-  const brightChannel = ['red', 'green', 'blue'].indexOf(colour);
+  const brightChannel = ['red', 'green', 'blue'].indexOf(color);
   let matchCount = 0;
   for (let offset = 0; offset < pixels.length; offset += 3) {
     const isMatch = [0, 1, 2].every(

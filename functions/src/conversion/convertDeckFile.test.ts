@@ -6,7 +6,7 @@ import { createPdfDeck, createPptxDeck } from '../../../test/support/conversionF
 import {
   convertContent,
   createTestDirectory,
-  getColourShare,
+  getColorFraction,
   getSlides,
   writeTestFile,
 } from '../../../test/support/conversionRuns';
@@ -31,7 +31,7 @@ describe('convertDeckFile', () => {
     expect(await Promise.all(paths.map((path) => sharp(path).metadata()))).toMatchObject(
       [1920, 960, 480].map((width) => ({ format: 'webp', width })),
     );
-    expect(await getColourShare(slides[0], 'blue')).toBeCloseTo(60 / 540, 1);
+    expect(await getColorFraction(slides[0], 'blue')).toBeCloseTo(60 / 540, 1);
   });
 
   it('goes by content when the extension is wrong', async () => {

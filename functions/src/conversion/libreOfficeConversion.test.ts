@@ -14,7 +14,7 @@ import { createKeynoteFiles } from '../../../test/support/conversionKeynoteFixtu
 import {
   convertContent,
   createSolidImage,
-  getColourShare,
+  getColorFraction,
   getSlides,
   writeTestFile,
 } from '../../../test/support/conversionRuns';
@@ -81,10 +81,10 @@ describe('conversion through LibreOffice', () => {
 
     const slides = getSlides(await convertContent(deck));
 
-    expect(await Promise.all(slides.map((slide) => getColourShare(slide, 'red')))).toEqual([
+    expect(await Promise.all(slides.map((slide) => getColorFraction(slide, 'red')))).toEqual([
       0, 0, 0, 0, 0,
     ]);
-    expect(await getColourShare(slides[0], 'blue')).toBeGreaterThan(0.9);
+    expect(await getColorFraction(slides[0], 'blue')).toBeGreaterThan(0.9);
     expect(server.requestedPaths).toEqual([]);
   });
 
@@ -101,6 +101,6 @@ describe('conversion through LibreOffice', () => {
       notices: ['lowResolutionSlides'],
       slides: [{ isLowResolution: true, speakerNotes: 'Red first' }, { isLowResolution: true }],
     });
-    expect(await getColourShare(getSlides(result)[1], 'blue')).toBe(1);
+    expect(await getColorFraction(getSlides(result)[1], 'blue')).toBe(1);
   });
 });
