@@ -8,6 +8,7 @@ import { createPresenter } from '../../../test/support/presenters';
 import { endSession } from '../../../test/support/sessions';
 import { queryDocuments } from '../core/documents';
 import { getAdminFirestore } from '../core/firebaseAdmin';
+import { MAX_LEAD_SUBMISSIONS_PER_MINUTE } from './submitLead';
 
 const LEAD = { name: 'Sam', email: 'sam@example.com' };
 
@@ -70,4 +71,12 @@ it('deletes a lead only for its owner', async () => {
   expect(await listLeads(presenter)).toHaveLength(1);
   await presenter.call(deleteLeadOperation, { leadId });
   expect(await listLeads(presenter)).toEqual([]);
+});
+
+it('limits the rate of submissions', async () => {
+  const visitor = await createVisitor((await startLiveSession()).session);
+  for (let index = 0; index < MAX_LEAD_SUBMISSIONS_PER_MINUTE; index += 1) {
+    await submitLead(visitor, LEAD);
+  }
+  await expect(submitLead(visitor, LEAD)).rejects.toMatchObject({ code: 'rateLimited' });
 });

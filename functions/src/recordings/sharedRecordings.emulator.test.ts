@@ -3,6 +3,7 @@ import { getAudioSegmentPath } from '@cuelight/domain/mediaPaths';
 import {
   deleteRecordingOperation,
   getSharedRecordingOperation,
+  hasRecordingOperation,
   requestRenderOperation,
   shareRecordingOperation,
   stopSharingRecordingOperation,
@@ -113,6 +114,15 @@ describe('deleting a recording', () => {
     await (await createPresenter()).call(deleteRecordingOperation, { recordingId });
 
     expect((await getRecording(recordingId)).status).toBe('ready');
+  });
+});
+
+it("hasRecording does not reveal another presenter's recording", async () => {
+  const { recordingId } = await createSharedRecording();
+  const otherPresenter = await createPresenter();
+
+  expect(await otherPresenter.call(hasRecordingOperation, { recordingId })).toEqual({
+    exists: false,
   });
 });
 
