@@ -3,6 +3,7 @@ import { createContext, useCallback, useContext, useEffect, useState, type React
 
 import { useDeckUploadQueue } from '../hooks/useDeckUploadQueue';
 import { useErrorToast } from '../hooks/useErrorToast';
+import { useWakeLock } from '../hooks/useWakeLock';
 import { uploadDeckFile, type DeckUploadTarget } from '../services/library/deckImport';
 import { UploadError, type UploadProgress } from '../services/media/MediaStore';
 import {
@@ -64,6 +65,9 @@ function DeckUploadWorker({ target, onProgress }: DeckUploadWorkerProps) {
   const queue = useDeckUploadQueue();
   const dispatch = useAppDispatch();
   const showError = useErrorToast();
+
+  // The system suspends the app, and with it the upload, when the screen locks.
+  useWakeLock(!useUploadProgress(target).isWaitingForNetwork);
 
   useEffect(() => {
     const abortController = new AbortController();

@@ -109,6 +109,16 @@ describe('a recorded talk', () => {
 });
 
 describe('an unfinished upload', () => {
+  it('keeps the screen awake until it is complete', async () => {
+    const { wakeLock, fakeMediaStore } = await recordUntilUploadIsHeld();
+    await screen.findByTestId('summary-screen');
+    expect(wakeLock.isHeld).toBe(true);
+
+    fakeMediaStore.releaseUploads();
+
+    await waitUntil(() => !wakeLock.isHeld, { description: 'the release of the wake lock' });
+  });
+
   it('continues after a restart, with its audio still on the phone', async () => {
     const app = await recordUntilUploadIsHeld();
 

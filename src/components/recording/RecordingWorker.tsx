@@ -11,6 +11,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
 import { useLocalRecordings, useUploadState } from '../../hooks/useLocalRecordings';
 import { useRecorderNotice } from '../../hooks/useRecorder';
+import { useWakeLock } from '../../hooks/useWakeLock';
 import {
   isAwaitingUpload,
   isKnownToServer,
@@ -49,6 +50,9 @@ function useAutomaticUpload(recording: LocalRecording) {
   const isDue = isAwaitingUpload(recording) && isOnline;
   const uploadState = useUploadState(recording.id);
   const uploadRecording = useEffectEvent(() => void uploader.uploadRecording(recording));
+
+  // The system suspends the app, and with it the upload, when the screen locks.
+  useWakeLock(uploadState?.status === 'sending' && !uploadState.isWaitingForNetwork);
 
   useEffect(() => {
     if (isDue) uploadRecording();

@@ -118,6 +118,15 @@ test('shows the upload’s progress, and that it waits for the network', async (
   expect(screen.getByRole('heading', { name: 'Waiting for a connection' })).toBeOnTheScreen();
 });
 
+test('an upload keeps the screen awake, except while it waits for the network', async () => {
+  const { device, fakeMediaStore } = await renderHeldUpload();
+  await waitUntil(() => device.wakeLock.isHeld && fakeMediaStore.startedPaths.length > 0);
+
+  fakeMediaStore.reportProgress(0.5, true);
+
+  await waitFor(() => expect(device.wakeLock.isHeld).toBe(false));
+});
+
 test('an upload continues after a restart', async () => {
   const { account, device, fakeMediaStore } = await renderHeldUpload();
   await screen.unmountAsync();

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { Screen } from '../../components/Screen';
 import { useDependencies } from '../../contexts/DependenciesProvider';
 import { useCachedSlides } from '../../hooks/useCachedSlides';
+import { useWakeLock } from '../../hooks/useWakeLock';
 import type { SessionRemote } from '../../services/live/SessionRemote';
 import { getLocalSlideIndex, type SlidePosition } from '../../services/live/SlideSynchronizer';
 import { usePollControls } from './polls/usePollControls';
@@ -26,7 +27,7 @@ interface RemoteProps {
 }
 
 export function Remote({ remote, session, position, isReconnecting, onEndPress }: RemoteProps) {
-  const { haptics, wakeLock } = useDependencies();
+  const { haptics } = useDependencies();
   const deck = useCachedSlides(session);
   const pollControls = usePollControls(session, isReconnecting);
   const [panel, setPanel] = useState<PanelName>('polls');
@@ -37,7 +38,7 @@ export function Remote({ remote, session, position, isReconnecting, onEndPress }
   const isTalk = session.mode === 'live';
 
   useEffect(() => remote.setSlides(deck.slides ?? []), [remote, deck.slides]);
-  useEffect(() => (isTalk ? wakeLock.acquire() : undefined), [wakeLock, isTalk]);
+  useWakeLock(isTalk);
 
   function completeMove(hasMoved: boolean) {
     if (hasMoved) {
