@@ -8,7 +8,7 @@ import {
 import { useLiveQuery } from './useLiveQuery';
 import { useGrowingList } from './useGrowingList';
 
-const PARTICIPANT_PAGE_SIZE = 50;
+export const PARTICIPANT_PAGE_SIZE = 50;
 
 /** The participants who gave a name, alphabetically, a page at a time. */
 export function useNamedParticipants(sessionId: string) {

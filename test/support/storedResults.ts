@@ -1,6 +1,11 @@
-import { getAudienceMetricsPath, getSessionPath } from '@cuelight/domain/firestorePaths';
+import {
+  getAudienceMetricsPath,
+  getOpenAnswersPath,
+  getSessionPath,
+} from '@cuelight/domain/firestorePaths';
 import type { PollResults } from '@cuelight/domain/pollRuns';
 import type { AudienceMetrics } from '@cuelight/domain/sessions';
+import { Timestamp } from 'firebase-admin/firestore';
 import { getAdminFirestore } from '../../functions/src/core/firebaseAdmin';
 import { getRun, writeRun } from '../../functions/src/polls/runDocuments';
 import type { StartedSession } from './sessions';
@@ -29,6 +34,24 @@ export async function storeResults(
     const run = await getRun(sessionId, runId, transaction);
     writeRun(transaction, sessionId, { ...run, ...results });
   });
+}
+
+export async function storeOpenAnswers(
+  { sessionId, runId }: { sessionId: string; runId: string },
+  answerCount: number,
+): Promise<void> {
+  const firestore = getAdminFirestore();
+  const collection = firestore.collection(getOpenAnswersPath(sessionId, runId));
+  const batch = firestore.batch();
+  for (let index = 0; index < answerCount; index += 1) {
+    batch.create(collection.doc(), {
+      text: `Answer ${index + 1}`,
+      displayName: null,
+      isHidden: false,
+      createdAt: Timestamp.now(),
+    });
+  }
+  await batch.commit();
 }
 
 /** It lasts until the next recount, which a join or an open presenter page causes. */

@@ -68,3 +68,23 @@ export async function storeQuestions(
   await batch.commit();
   return questionIds;
 }
+
+/** Stores present participants directly, past the audience limit. */
+export async function storeNamedParticipants(
+  { sessionId }: StartedSession,
+  participantCount: number,
+): Promise<void> {
+  const firestore = getAdminFirestore();
+  const collection = firestore.collection(getSessionCollectionPath(sessionId, 'participants'));
+  const batch = firestore.batch();
+  const now = Timestamp.now();
+  for (let index = 0; index < participantCount; index += 1) {
+    batch.create(collection.doc(), {
+      displayName: `Attendee ${index + 1}`,
+      isBlocked: false,
+      joinedAt: now,
+      lastSeenAt: now,
+    });
+  }
+  await batch.commit();
+}

@@ -1,7 +1,10 @@
-import { getSessionPath, getSlidesPath } from '@cuelight/domain/firestorePaths';
+import { getProjectorPath, getSessionPath, getSlidesPath } from '@cuelight/domain/firestorePaths';
 import { formatJoinCode } from '@cuelight/domain/joinCodes';
-import { createPairingCodeOperation } from '@cuelight/domain/operations/projector';
-import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  createPairingCodeOperation,
+  pairProjectorOperation,
+} from '@cuelight/domain/operations/projector';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { waitUntil } from '../../../dev/waitUntil';
 import { getAdminFirestore } from '../../../functions/src/core/firebaseAdmin';
@@ -20,8 +23,9 @@ import {
   submitLead,
 } from '../../../test/support/participants';
 import { endSession, getSession, showSlide } from '../../../test/support/sessions';
-import { startTalk, waitForRoomSlide } from '../../../test/support/talks';
+import { startTalk, storeNamedParticipants, waitForRoomSlide } from '../../../test/support/talks';
 import { testStack } from '../../../test/support/testStack';
+import { PARTICIPANT_PAGE_SIZE } from '../../hooks/useParticipants';
 
 describe('moving slides', () => {
   it('shows the room slide 2 after a swipe forward', async () => {
@@ -140,6 +144,33 @@ describe('the room', () => {
     await pressControl('Pair');
 
     expect(await screen.findByText('Projector paired')).toBeOnTheScreen();
+  });
+
+  it('disconnects the paired projectors', async () => {
+    const [talk, projector] = await Promise.all([startTalk(), createAudienceClient()]);
+    const { pairingCode } = await projector.call(createPairingCodeOperation, {});
+    await talk.presenter.call(pairProjectorOperation, { sessionId: talk.sessionId, pairingCode });
+    await renderRemote(talk);
+
+    await chooseMenuAction('Pair a projector');
+    await pressControl('Disconnect all projectors');
+
+    await screen.findByText('Projectors disconnected');
+    const snapshot = await getAdminFirestore().doc(getProjectorPath(projector.uid)).get();
+    expect(snapshot.get('sessionId')).toBeNull();
+  });
+
+  it('loads the next page of names at the end of the list', async () => {
+    const talk = await startTalk();
+    await storeNamedParticipants(talk, PARTICIPANT_PAGE_SIZE + 1);
+    await renderRemote(talk);
+    await selectTab('Audience');
+    const getList = () => screen.getByTestId('audience-list');
+    await waitFor(() => expect(getList().props.data).toHaveLength(PARTICIPANT_PAGE_SIZE));
+
+    fireEvent(getList(), 'endReached');
+
+    await waitFor(() => expect(getList().props.data).toHaveLength(PARTICIPANT_PAGE_SIZE + 1));
   });
 
   it('lists names and the share of the room that took part', async () => {

@@ -47,6 +47,7 @@ export const AudienceTab = memo(function AudienceTab({ sessionId }: { sessionId:
       data={list.items}
       keyExtractor={(item) => item.id}
       onEndReached={listName === 'people' ? participants.loadMore : undefined}
+      testID="audience-list"
       ListHeaderComponent={
         <View style={styles.header}>
           <AudienceStatistics sessionId={sessionId} />

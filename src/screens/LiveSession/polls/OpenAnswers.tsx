@@ -19,7 +19,7 @@ import { LIVE_OPERATION_TIMEOUT_MS } from '../../../services/live/operationTimeo
 import { useStableOrder } from '../useStableOrder';
 
 const NEWEST_ANSWER_COUNT = 3;
-const ANSWER_PAGE_SIZE = 100;
+export const ANSWER_PAGE_SIZE = 100;
 const NO_ANSWERS: OpenAnswer[] = [];
 
 interface RunReference {
@@ -86,6 +86,7 @@ function AnswerList({ sessionId, runId }: RunReference) {
       keyExtractor={(answer) => answer.id}
       contentContainerStyle={styles.list}
       onEndReached={answers.loadMore}
+      testID="answer-list"
       renderItem={({ item }) => <AnswerRow sessionId={sessionId} runId={runId} answer={item} />}
     />
   );

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderRemote, waitForSavedSlideImage } from '../../../../test/support/jest/remoteSteps';
 import { pressControl, waitForTextToGo } from '../../../../test/support/jest/screenSteps';
@@ -6,7 +6,9 @@ import { answerPoll, joinSession } from '../../../../test/support/participants';
 import { createPoll, createPollSet, type PollFields } from '../../../../test/support/polls';
 import { createPresenter } from '../../../../test/support/presenters';
 import { getSession, openPoll, startSession } from '../../../../test/support/sessions';
+import { storeOpenAnswers, storeResults } from '../../../../test/support/storedResults';
 import { startTalk, waitForRoomSlide } from '../../../../test/support/talks';
+import { ANSWER_PAGE_SIZE } from './OpenAnswers';
 import { PollRow } from './PollRow';
 
 // The real component, wrapped so that a test can count its renders.
@@ -135,6 +137,22 @@ it('hides an open answer', async () => {
   await pressControl('Hide answer: Buy my course');
 
   expect(await screen.findByText('Hidden from the room')).toBeOnTheScreen();
+});
+
+it('loads the next page of open answers at the end of the list', async () => {
+  const answerCount = ANSWER_PAGE_SIZE + 1;
+  const talk = await startTalk({ polls: [{ type: 'open' }] });
+  const runId = await openPoll(talk.presenter, talk, talk.polls[0].id);
+  await storeOpenAnswers({ ...talk, runId }, answerCount);
+  await storeResults({ ...talk, runId }, { responseCount: answerCount });
+  await renderRemote(talk);
+  await pressControl('All answers');
+  const getList = () => screen.getByTestId('answer-list');
+  await waitFor(() => expect(getList().props.data).toHaveLength(ANSWER_PAGE_SIZE));
+
+  fireEvent(getList(), 'endReached');
+
+  await waitFor(() => expect(getList().props.data).toHaveLength(answerCount));
 });
 
 it('shows the average of a rating', async () => {

@@ -1,4 +1,5 @@
 import { getSessionDocumentPath } from '@cuelight/domain/firestorePaths';
+import { setParticipantBlockedOperation } from '@cuelight/domain/operations/sessions';
 import { questionSchema } from '@cuelight/domain/questions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -115,6 +116,24 @@ it('blocks an author after a confirmation', async () => {
   await screen.findByText('Author blocked');
 
   await expect(askQuestion(author, 'Again')).rejects.toMatchObject({ code: 'participantBlocked' });
+});
+
+it('unblocks an author from their hidden question', async () => {
+  const { talk } = await renderQuestions();
+  const author = await joinSession(talk);
+  await askQuestion(author, 'Buy my course');
+  await talk.presenter.call(setParticipantBlockedOperation, {
+    sessionId: talk.sessionId,
+    participantId: author.uid,
+    isBlocked: true,
+  });
+
+  await pressControl('Hidden 1', 'radio');
+  await pressControl('More actions: Buy my course');
+  await pressControl('Unblock author');
+  await screen.findByText('Author unblocked');
+
+  await expect(askQuestion(author, 'Is this recorded?')).resolves.toEqual(expect.any(String));
 });
 
 it('renders only the first rows of 2,000 questions', async () => {
