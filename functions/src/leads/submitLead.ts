@@ -9,7 +9,7 @@ import { implementOperation } from '../core/implementOperation';
 import { assertIsNotBlocked, findParticipant } from '../sessions/presence';
 import { getSessionByCode } from '../sessions/sessionLookup';
 
-const MAX_LEAD_SUBMISSIONS_PER_MINUTE = 10;
+export const MAX_LEAD_SUBMISSIONS_PER_MINUTE = 10;
 
 type Contact = Pick<Lead, 'name' | 'email' | 'phone'>;
 
