@@ -55,7 +55,11 @@ export function usePasswordResetMutation() {
 
 export function useChangePasswordMutation() {
   const { auth } = useDependencies().firebase;
-  return useMutation({ mutationFn: (password: string) => changePassword(auth, password) });
+  const dispatch = useAppDispatch();
+  return useMutation({
+    mutationFn: (password: string) => changePassword(auth, password),
+    onSuccess: () => dispatch(setEmailWithRemovedPassword(null)),
+  });
 }
 
 export function useSendSignInCodeMutation() {

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LaunchPlaceholder } from '../components/LaunchPlaceholder';
-import { NewPasswordPrompt } from '../components/signIn/NewPasswordPrompt';
 import { useToast } from '../contexts/ToastProvider';
 import { useAuthState } from '../hooks/useAuthState';
 import { useIncomingSignInLink } from '../hooks/useIncomingSignInLink';
@@ -38,7 +37,6 @@ export function AppNavigation({ initialState }: { initialState?: InitialState })
       <NavigationContainer theme={theme} initialState={initialState}>
         <SignedInRoot />
       </NavigationContainer>
-      <NewPasswordPrompt />
     </ProfileGate>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/Icon';
+import { NewPasswordPrompt } from '../components/signIn/NewPasswordPrompt';
 import { usePalette } from '../contexts/ColorSchemeProvider';
 import { accountTabs } from './accountScreens';
 import { MainTabs } from './navigators';
@@ -25,26 +26,29 @@ export function MainTabNavigator() {
   const insets = useSafeAreaInsets();
 
   return (
-    <MainTabs.Navigator
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        title: t(`tabs.${route.name}`),
-        tabBarAccessibilityLabel: t(`tabs.${route.name}`),
-        tabBarInactiveTintColor: palette.mutedText,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
-        tabBarLabelStyle: styles.label,
-        tabBarIcon: ({ focused }) => (
-          <Icon
-            name={TAB_ICONS[route.name][focused ? 'selected' : 'unselected']}
-            color={focused ? 'accent' : 'mutedText'}
-          />
-        ),
-      })}
-    >
-      {prepareTabs}
-      {summaryTabs}
-      {accountTabs}
-    </MainTabs.Navigator>
+    <>
+      <MainTabs.Navigator
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          title: t(`tabs.${route.name}`),
+          tabBarAccessibilityLabel: t(`tabs.${route.name}`),
+          tabBarInactiveTintColor: palette.mutedText,
+          tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+          tabBarLabelStyle: styles.label,
+          tabBarIcon: ({ focused }) => (
+            <Icon
+              name={TAB_ICONS[route.name][focused ? 'selected' : 'unselected']}
+              color={focused ? 'accent' : 'mutedText'}
+            />
+          ),
+        })}
+      >
+        {prepareTabs}
+        {summaryTabs}
+        {accountTabs}
+      </MainTabs.Navigator>
+      <NewPasswordPrompt />
+    </>
   );
 }
 

@@ -21,6 +21,9 @@ export const authenticationSlice = createSlice({
     /** Also resets every slice that belongs to the account; see `rootReducer`. */
     switchUser(state, action: PayloadAction<CurrentUser | null>) {
       state.currentUser = action.payload;
+      if (action.payload === null) {
+        state.emailWithRemovedPassword = null;
+      }
     },
     setEmailWithRemovedPassword(state, action: PayloadAction<string | null>) {
       state.emailWithRemovedPassword = action.payload;

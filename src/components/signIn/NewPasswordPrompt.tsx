@@ -1,5 +1,6 @@
 import { newPasswordSchema } from '@cuelight/domain/operations/signIn';
 import { MIN_PASSWORD_LENGTH } from '@cuelight/domain/signIn';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../contexts/ToastProvider';
@@ -9,13 +10,17 @@ import { setEmailWithRemovedPassword } from '../../store/authenticationSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { TextPromptDialog } from '../TextPromptDialog';
 
-/** Tells the user that a sign-in link removed their unverified password, and offers a new one. */
+/**
+ * Tells the user that a sign-in code removed their unverified password, and offers a new one. It
+ * waits until its route is focused, because a screen that reauthenticates has its own next step.
+ */
 export function NewPasswordPrompt() {
   const { t } = useTranslation('signIn');
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { email } = useCurrentUser();
-  const isVisible = useAppSelector(
+  const isFocused = useIsFocused();
+  const wasPasswordRemoved = useAppSelector(
     (state) => state.authentication.emailWithRemovedPassword === email,
   );
   const changePassword = useChangePasswordMutation();
@@ -26,16 +31,13 @@ export function NewPasswordPrompt() {
 
   function savePassword(password: string) {
     changePassword.mutate(password, {
-      onSuccess() {
-        closePrompt();
-        showToast({ message: t('newPassword.saved') });
-      },
+      onSuccess: () => showToast({ message: t('newPassword.saved') }),
     });
   }
 
   return (
     <TextPromptDialog
-      isVisible={isVisible}
+      isVisible={wasPasswordRemoved && isFocused}
       title={t('newPassword.title')}
       message={t('newPassword.message')}
       label={t('newPassword.label')}

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getAdminAuth } from '../../../functions/src/core/firebaseAdmin';
 import { findAuthUser } from '../../../functions/src/signIn/authUsers';
 import { renderApp } from '../../../test/support/jest/renderApp';
 import { failHttpRequests, fillField, pressButton } from '../../../test/support/jest/signInSteps';
@@ -42,6 +43,21 @@ describe('deleting the account', () => {
 
     await screen.findByText('Your account has been deleted.');
     expect(await findAuthUser({ uid })).toBeUndefined();
+  });
+
+  it('offers to replace a password that the code removed only after leaving', async () => {
+    const { uid, email } = await renderDeleteAccount();
+    await getAdminAuth().updateUser(uid, { emailVerified: false });
+    await pressButton('No password? E-mail me a code');
+    await fillField('Code', (await waitForSignInMail(email)).code);
+    await pressButton('Delete my account');
+    await screen.findByText('Delete for good');
+    expect(screen.queryByText('Choose a new password')).toBeNull();
+
+    await pressButton('Keep my account');
+    await pressButton('Back');
+
+    expect(await screen.findByText('Choose a new password')).toBeOnTheScreen();
   });
 
   it('goes no further with a wrong password', async () => {
