@@ -27,16 +27,14 @@ it('treats a run as closed from its closing time on', () => {
   expect(isRunOpen({ state: 'open', closesAt: 1_000 }, 1_000)).toBe(false);
 });
 
-describe('getResponseTotal', () => {
-  it('is the audience count', () => {
-    expect(getResponseTotal(180, 214)).toBe(214);
-  });
+it('compares the responses with the audience count', () => {
+  expect(getResponseTotal(180, 214)).toBe(214);
+});
 
-  it('is never below the response count', () => {
-    expect(getResponseTotal(180, 150)).toBe(180);
-  });
+it('never gives a total below the response count', () => {
+  expect(getResponseTotal(180, 150)).toBe(180);
+});
 
-  it.each([0, undefined])('is null for an audience count of %s', (audienceCount) => {
-    expect(getResponseTotal(180, audienceCount)).toBeNull();
-  });
+it.each([0, undefined])('gives no total for an audience count of %s', (audienceCount) => {
+  expect(getResponseTotal(180, audienceCount)).toBeNull();
 });
