@@ -105,19 +105,34 @@ describe('moving slides', () => {
 
     expect((await getSession(talk)).isScreenBlank).toBe(false);
   });
+});
 
-  it('returns to the slide image when its video fails', async () => {
+describe('a slide’s video', () => {
+  const video = { url: 'https://example.com/demo.mp4', title: 'Demo', thumbnailUrl: null };
+
+  async function renderPlayingVideo() {
     const talk = await startTalk();
-    const video = { url: 'https://example.com/demo.mp4', title: 'Demo', thumbnailUrl: null };
     const slidesPath = getSlidesPath(talk.deck.deckId, talk.deck.revisionId);
     await getAdminFirestore().doc(`${slidesPath}/0`).update({ video });
     await renderRemote(talk);
-
     await pressControl('Play video: Demo');
-    fireEvent(await screen.findByTestId(video.url), 'error');
+    return screen.findByTestId(video.url);
+  }
+
+  it('returns to the slide image when it fails', async () => {
+    fireEvent(await renderPlayingVideo(), 'error');
 
     expect(await screen.findByText('Video not available')).toBeOnTheScreen();
     expect(screen.queryByTestId(video.url)).toBeNull();
+  });
+
+  it('stops when another screen covers the remote', async () => {
+    await renderPlayingVideo();
+
+    await pressControl('New poll');
+
+    await screen.findByTestId('poll-editor-screen');
+    expect(screen.queryByTestId(video.url, { includeHiddenElements: true })).toBeNull();
   });
 });
 

@@ -1,4 +1,5 @@
 import type { Session } from '@cuelight/domain/sessions';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,6 +36,8 @@ export function SlideStage({
   const { t } = useTranslation(['remote', 'common']);
   const styles = useThemedStyles(createStyles);
   const settingsMutation = useSessionSettingsMutation(session.id, useErrorToast());
+  // A video must not go on playing under another screen.
+  const isFocused = useIsFocused();
   const slide = deck.slides?.[slideIndex];
 
   return (
@@ -53,7 +56,7 @@ export function SlideStage({
       {session.areReactionsEnabled && (
         <ReactionsPill sessionId={session.id} slideIndex={slideIndex} />
       )}
-      {slide?.video && !session.isScreenBlank && (
+      {slide?.video && !session.isScreenBlank && isFocused && (
         <SlideVideo key={slideIndex} video={slide.video} />
       )}
       {session.isScreenBlank && (
