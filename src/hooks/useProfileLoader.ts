@@ -28,7 +28,9 @@ export function useProfileLoader(uid: string) {
   });
 
   function retry() {
-    subscription.retry();
+    if (subscription.error) {
+      subscription.retry();
+    }
     if (isMissing) {
       void creation.refetch();
     }
