@@ -47,14 +47,20 @@ describe('a session link', () => {
 });
 
 describe('a slide link', () => {
-  it('previews the slide, also after the talk', async () => {
+  it('previews the slide as a JPEG, also after the talk', async () => {
     const talk = await startTalk({ pageCount: 1 });
     await endSession(talk.presenter, talk);
 
     const html = await (await fetchPage(`/s/${talk.code}/1`)).text();
 
-    const imageUrl = /property="og:image" content="(.*?-1920\.webp)"/.exec(html)?.[1] ?? '';
-    expect((await fetch(imageUrl)).headers.get('content-type')).toBe('image/webp');
+    const imageUrl = /property="og:image" content="(.*?\.jpg)"/.exec(html)?.[1] ?? '';
+    expect((await fetch(imageUrl)).headers.get('content-type')).toBe('image/jpeg');
+  });
+
+  it('has no preview image of a slide that the presenter has not shown', async () => {
+    const talk = await startTalk({ pageCount: 2 });
+
+    expect((await fetchPage(`/slide-preview/${talk.code}/2.jpg`)).status).toBe(404);
   });
 
   it('does not reveal a slide that the presenter has not shown', async () => {

@@ -1,12 +1,12 @@
 import type { PublicSlide } from '@cuelight/domain/decks';
 import { formatJoinCode } from '@cuelight/domain/joinCodes';
 import type { LinkState } from '@cuelight/domain/linkStates';
-import { getSlideImageUrl } from '@cuelight/domain/mediaPaths';
 import { AUDIENCE_SLIDE_SIZES, getSlideImageSrcSet } from '@cuelight/domain/slideImageSources';
 import escapeHtml from 'escape-html';
 import { getMediaUrl } from '../media/mediaConfiguration';
 import type { LinkPreview, PageContent } from './renderPageHtml';
 import { getDefaultPreviewImageUrl } from './sendPage';
+import { getSlidePreviewUrl } from './slidePreview';
 
 // Link preview crawlers send no language, so previews are in English.
 function describeLink(state: LinkState): Omit<LinkPreview, 'url'> {
@@ -20,7 +20,7 @@ function describeLink(state: LinkState): Omit<LinkPreview, 'url'> {
       return {
         title: state.title,
         description: `Slide ${state.slide.index + 1} of ${state.pageCount}`,
-        imageUrl: getSlideImageUrl(getMediaUrl(), state.slide.imagePath, 1920),
+        imageUrl: getSlidePreviewUrl(state.code, state.slide.index),
       };
     case 'ended':
       return {

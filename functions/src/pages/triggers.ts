@@ -8,6 +8,8 @@ import { parseLinkPath } from './parseLinkPath';
 import { resolveLink } from './resolveLink';
 import { sendPage } from './sendPage';
 
+export { slidePreview } from './slidePreview';
+
 // A whole room polls the waiting and ended states, which Hosting's cache answers for a moment.
 const LINK_STATE_CACHE_CONTROL = 'public, max-age=0, s-maxage=3';
 
