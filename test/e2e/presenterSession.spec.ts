@@ -69,6 +69,19 @@ sessionTest('clicker keys move the slides after a click on a tab', async ({ open
   await expect(page.getByRole('tab', { selected: true })).toHaveText('Questions');
 });
 
+sessionTest('arrow keys move the slides while a tab has the focus', async ({ openSession }) => {
+  const talk = await startTalk();
+  const page = await openSession(talk);
+  await expect(getSlideImage(page, 1)).toBeVisible();
+  await page.getByRole('tab', { name: 'Polls' }).press('Tab');
+  await page.keyboard.press('Enter');
+
+  await page.keyboard.press('ArrowRight');
+
+  await waitForRoomSlide(talk, 1);
+  await expect(page.getByRole('tab', { name: 'Questions', selected: true })).toBeFocused();
+});
+
 sessionTest('B blanks the room’s screen, and again shows it', async ({ openSession }) => {
   const talk = await startTalk();
   const page = await openSession(talk);

@@ -35,6 +35,9 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+// `{{title, isolate}}` keeps right-to-left user text from reordering the sentence around it.
+i18n.services.formatter?.add('isolate', (text: string) => `\u2068${text}\u2069`);
+
 /** Registers a page's text. The compiler reports a key that is missing from any language. */
 export function createTranslator<Namespace extends keyof WebResources>(
   namespace: Namespace,

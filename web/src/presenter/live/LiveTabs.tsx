@@ -52,6 +52,8 @@ export function LiveTabs() {
         ]}
         selectedId={tabId}
         onSelect={setTabId}
+        // Some clickers send arrow keys, which must move the slides.
+        usesArrowKeys={session.deckId === null}
       />
       <TabPanel id="polls" isSelected={tabId === 'polls'}>
         {session.mode === 'survey' ? <SurveyPanel /> : <PollsPanel />}

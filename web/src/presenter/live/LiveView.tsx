@@ -39,6 +39,17 @@ function LiveBanners({ roomSlideIndex }: { roomSlideIndex: number }) {
   );
 }
 
+/** Screen readers read the line when its text changes, also for a poll opened on the phone. */
+function PollAnnouncement() {
+  const { session } = useLiveSession();
+  const openRun = session.mode === 'live' && session.runs.find(({ state }) => state === 'open');
+  return (
+    <p class="visually-hidden" aria-live="polite">
+      {openRun && t('polls.announcement', { question: openRun.question })}
+    </p>
+  );
+}
+
 interface LiveViewProps {
   remote: SessionRemote;
   roomSlideIndex: number;
@@ -54,6 +65,7 @@ export function LiveView({ remote, roomSlideIndex }: LiveViewProps) {
   return (
     <div class="live focus-target" tabIndex={-1} onClick={releaseFocusAfterMouseClick}>
       <LiveHeader />
+      <PollAnnouncement />
       <main class="live__body" data-has-slides={hasSlides}>
         {hasSlides && <SlideConsole remote={remote} deckId={deckId} revisionId={revisionId} />}
         <div class="live__panels">

@@ -26,14 +26,17 @@ describe('getSlideCommand', () => {
   });
 
   it('leaves arrow keys to a focused radio button', () => {
-    expect(getCommand('ArrowRight', 'input')).toBeNull();
+    expect(getCommand('ArrowRight', 'radioButton')).toBeNull();
   });
 
-  it.each(['control', 'input'] as const)('takes Page keys from a focused %s', (focusKind) => {
-    expect(getCommand('PageDown', focusKind)).toBe('next');
-  });
+  it.each(['control', 'radioButton', 'dialog'] as const)(
+    'takes Page keys from a focused %s',
+    (focusKind) => {
+      expect(getCommand('PageDown', focusKind)).toBe('next');
+    },
+  );
 
-  it('takes no key while a dialog is open', () => {
-    expect(getCommand('PageDown', 'dialog')).toBeNull();
+  it.each(['ArrowRight', ' ', 'b'])('leaves "%s" to an open dialog', (key) => {
+    expect(getCommand(key, 'dialog')).toBeNull();
   });
 });

@@ -17,9 +17,13 @@ interface TabsProps<Id extends string> {
   tabs: Tab<Id>[];
   selectedId: Id;
   onSelect: (id: Id) => void;
+  /** If false, the arrow keys are left to the page and the Tab key stops at every tab. */
+  usesArrowKeys?: boolean;
 }
 
-export function Tabs<Id extends string>({ label, tabs, selectedId, onSelect }: TabsProps<Id>) {
+export function Tabs<Id extends string>(props: TabsProps<Id>) {
+  const { label, tabs, selectedId, onSelect, usesArrowKeys = true } = props;
+
   function handleKeyDown(event: TargetedKeyboardEvent<HTMLButtonElement>, index: number) {
     const indexByKey: Record<string, number> = {
       ArrowLeft: index - 1,
@@ -31,8 +35,6 @@ export function Tabs<Id extends string>({ label, tabs, selectedId, onSelect }: T
     const targetTab = targetIndex === undefined ? undefined : tabs.at(targetIndex);
     if (!targetTab) return;
     event.preventDefault();
-    // Pages use the same keys to move slides.
-    event.stopPropagation();
     onSelect(targetTab.id);
     document.getElementById(`tab-${targetTab.id}`)?.focus();
   }
@@ -48,9 +50,9 @@ export function Tabs<Id extends string>({ label, tabs, selectedId, onSelect }: T
           role="tab"
           aria-selected={tab.id === selectedId}
           aria-controls={`panel-${tab.id}`}
-          tabIndex={tab.id === selectedId ? 0 : -1}
+          tabIndex={usesArrowKeys && tab.id !== selectedId ? -1 : 0}
           onClick={() => onSelect(tab.id)}
-          onKeyDown={(event) => handleKeyDown(event, index)}
+          onKeyDown={(event) => usesArrowKeys && handleKeyDown(event, index)}
         >
           {tab.label}
           {!!tab.count && <Pill tone="accent">{formatNumber(tab.count)}</Pill>}
