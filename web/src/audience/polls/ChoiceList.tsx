@@ -38,7 +38,7 @@ export function ChoiceList(props: ChoiceListProps) {
   return (
     <fieldset class="choices" aria-label={props.label}>
       {props.optionLabels.map((optionLabel, index) => (
-        <label key={index} class="choice" data-checked={choices.includes(index)}>
+        <label key={index} class="choice" dir="auto" data-checked={choices.includes(index)}>
           <input
             {...control.input}
             class="covering-input"
@@ -47,7 +47,7 @@ export function ChoiceList(props: ChoiceListProps) {
             onChange={() => toggleChoice(index)}
           />
           <Icon path={choices.includes(index) ? control.checkedIcon : control.icon} />
-          <span dir="auto">{optionLabel}</span>
+          <span>{optionLabel}</span>
         </label>
       ))}
     </fieldset>
