@@ -1,7 +1,7 @@
 import { getRecordingUrl } from '@cuelight/domain/links';
 import type { EndedLink } from '@cuelight/domain/linkStates';
 import { mdiClockAlertOutline, mdiPlay } from '@mdi/js';
-import { useEffect, useState } from 'preact/hooks';
+import { useEffect, useRef, useState } from 'preact/hooks';
 import { Banner } from '../../shared/components/Banner';
 import { LinkButton } from '../../shared/components/Button';
 import { Icon } from '../../shared/components/Icon';
@@ -58,13 +58,18 @@ export function EndedPage(props: Omit<EndedLink, 'kind'>) {
   const [unconfirmedNotices] = useState(() => listUnconfirmedNotices(code));
   const heading = getErrorCodeMessage('sessionEnded');
   useDocumentTitle(heading);
+  // This page replaces the focused control, and screen readers read the element that gets the focus.
+  const headingRef = useRef<HTMLHeadingElement>(null);
+  useEffect(() => headingRef.current?.focus({ preventScroll: true }), []);
   // The forms need the SDK; loading it now keeps a failed download from discarding typed text.
   useEffect(() => void loadConnectedModules(environment).catch(logLoadFailure), [environment]);
 
   return (
     <NarrowPage>
-      <div class="page-heading" role="status">
-        <h1>{heading}</h1>
+      <div class="page-heading">
+        <h1 ref={headingRef} class="focus-target" tabIndex={-1}>
+          {heading}
+        </h1>
         <p class="muted">
           <bdi>{title}</bdi>
         </p>

@@ -100,9 +100,10 @@ export function SessionScreen({ isConnectionLost, onUnpair }: SessionScreenProps
     <ProjectorFrame isPresenting isConnectionLost={isConnectionLost} controls={controls}>
       {pinnedQuestion && <PinnedQuestion key={pinnedQuestion.id} text={pinnedQuestion.text} />}
       {renderView()}
-      <p class="visually-hidden" aria-live="polite">
-        {!hasEnded && getAnnouncement(session)}
-      </p>
+      <div class="visually-hidden" aria-live="polite">
+        <p>{!hasEnded && getAnnouncement(session)}</p>
+        <p>{pinnedQuestion?.text}</p>
+      </div>
     </ProjectorFrame>
   );
 }
