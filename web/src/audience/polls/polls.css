@@ -21,7 +21,6 @@
 .panel-footer.poll-actions {
   flex-flow: row wrap;
   gap: var(--space-sm);
-  background: linear-gradient(transparent, var(--color-page) var(--space-md));
 }
 
 /* Until there is an answer to send, the button must not cover the options. */
@@ -143,4 +142,50 @@
   gap: var(--space-md);
   margin-bottom: calc(-1 * var(--space-md));
   padding: var(--space-sm) var(--space-lg) 0 var(--space-xs);
+}
+
+/* On a short phone the slide shrinks until the answer is sent, so that the form fits under it. */
+@media (max-width: 639px) and (max-height: 42em) {
+  .session:has(#panel-poll:not([hidden]) form.poll-body) .slide-frame {
+    /* 472px holds the bars, a two-line question, three options and the button. */
+    max-height: max(96px, 100dvh - 472px);
+  }
+}
+
+@media (max-height: 42em) {
+  .poll-heading {
+    padding-top: var(--space-md);
+  }
+
+  .poll-body > .panel-content {
+    padding-block: var(--space-md) var(--space-xs);
+  }
+
+  .choices {
+    gap: var(--space-sm);
+  }
+
+  .choice {
+    min-height: var(--size-min-touch-target);
+    padding-block: var(--space-sm);
+  }
+
+  .panel-footer.poll-actions {
+    padding-block: var(--space-sm) max(var(--space-sm), env(safe-area-inset-bottom));
+  }
+}
+
+/* At this height a sticky button would hide most of the options. */
+@media (max-height: 24em) {
+  .panel-footer.poll-actions {
+    position: static;
+  }
+}
+
+/* Thumb reach matters only on a phone, so elsewhere the buttons follow the options. */
+@media (min-width: 640px) {
+  .poll-body > .panel-content {
+    flex: none;
+    padding-bottom: var(--space-xs);
+  }
 }
