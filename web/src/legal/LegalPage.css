@@ -1,5 +1,5 @@
 .narrow-page:has(.legal-document) {
-  max-width: calc(var(--size-max-content-width) + 2 * var(--space-xxl));
+  --column-width: var(--size-max-content-width);
 }
 
 .legal-document {

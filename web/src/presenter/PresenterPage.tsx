@@ -36,7 +36,7 @@ function SignIn({ firebase }: { firebase: FirebaseServices }) {
   useDocumentTitle(t('signIn.title'));
   return (
     <>
-      <div class="stack stack--tight">
+      <div class="page-heading">
         <h1>{t('signIn.title')}</h1>
         <p class="muted">{t('signIn.description')}</p>
       </div>

@@ -1,8 +1,3 @@
-.page-heading {
-  display: grid;
-  gap: var(--space-md);
-}
-
 .page-form {
   display: flex;
   flex-direction: column;
@@ -61,6 +56,15 @@
   padding: var(--space-xl) var(--space-lg);
   border: var(--hairline);
   border-radius: var(--radius-lg);
+}
+
+/* NarrowPage is itself a card at this width. */
+@media (min-width: 640px) {
+  .card {
+    padding: var(--space-xxl) 0 0;
+    border-width: 1px 0 0;
+    border-radius: 0;
+  }
 }
 
 .card .status-message {
