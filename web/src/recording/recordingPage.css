@@ -78,7 +78,7 @@
 }
 
 .video-frame__failure {
-  background: rgb(0 0 0 / 85%);
+  background: var(--color-black);
   font: var(--font-body-bold);
   text-align: center;
 }

@@ -178,6 +178,7 @@ a.list-row__title:hover {
 .reaction-counts {
   flex-wrap: wrap;
   column-gap: var(--space-md);
+  vertical-align: middle;
 }
 
 @media (max-width: 640px) {
@@ -214,6 +215,14 @@ a.list-row__title:hover {
   }
 
   .list-row .thumbnail {
+    align-self: start;
     width: 88px;
+  }
+}
+
+/* At this width the statistics have two columns. */
+@media (max-width: 430px) {
+  .statistics div:last-child:nth-child(odd) {
+    grid-column: span 2;
   }
 }

@@ -121,8 +121,12 @@
   width: 100%;
 }
 
-.slide-picker [aria-current='true'] .thumbnail,
 .slide-picker button:hover .thumbnail {
+  outline: 3px solid var(--color-muted-bar);
+  outline-offset: -1px;
+}
+
+.slide-picker button[aria-current='true'] .thumbnail {
   outline: 3px solid var(--color-accent);
   outline-offset: -1px;
 }
@@ -130,6 +134,7 @@
 @media (max-width: 640px) {
   .slide-console__controls {
     flex-wrap: wrap;
+    row-gap: var(--space-sm);
   }
 
   .slide-console__position {

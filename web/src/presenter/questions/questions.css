@@ -4,11 +4,6 @@
   flex-direction: column;
 }
 
-.questions-panel .segmented-control {
-  flex-wrap: wrap;
-  row-gap: 0;
-}
-
 .moderated-question {
   display: flex;
   align-items: start;

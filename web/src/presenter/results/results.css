@@ -27,6 +27,10 @@
 }
 
 @media (max-width: 480px) {
+  .result-tabs .tabs {
+    margin-inline: calc(-1 * var(--space-lg));
+  }
+
   .result-tabs .tabs__tab {
     padding-inline: var(--space-xs);
     font: var(--font-caption-bold);

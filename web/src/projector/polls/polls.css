@@ -36,6 +36,7 @@
 }
 
 .poll-view .result-bar {
+  align-items: end;
   align-content: end;
 }
 
@@ -136,8 +137,14 @@
   font-size: 0.8em;
 }
 
+.poll-view__body:has(.poll-prompt) {
+  display: grid;
+  flex: 1;
+}
+
 .poll-prompt {
   display: grid;
+  align-content: center;
   justify-items: center;
   gap: 0.7em;
   padding: 2em 1em;
@@ -186,7 +193,25 @@
   background: var(--color-line);
 }
 
+/* The score is under the name, which leaves the name the panel's width. */
+.leaderboard-panel .leaderboard li {
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr);
+  row-gap: 0;
+  padding-block: 0.35em;
+  line-height: 1.2;
+}
+
+.leaderboard-panel .leaderboard__rank {
+  grid-row: span 2;
+}
+
+.leaderboard-panel .leaderboard__name {
+  text-align: left;
+}
+
 .leaderboard-panel .leaderboard__score {
+  margin: 0;
   font-size: 0.8em;
 }
 

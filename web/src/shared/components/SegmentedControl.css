@@ -1,17 +1,19 @@
 .segmented-control {
   display: flex;
-  gap: var(--space-xs);
+  flex-wrap: wrap;
 }
 
 .segmented-control label {
   position: relative;
   display: flex;
   align-items: center;
+  justify-content: center;
+  min-width: var(--size-min-touch-target);
   min-height: var(--size-min-touch-target);
 }
 
 .segmented-control span {
-  padding: 7px 14px;
+  padding: 7px var(--space-md);
   border-radius: var(--radius-pill);
   color: var(--color-muted-text);
   font: var(--font-caption-bold);

@@ -2,11 +2,14 @@
   display: flex;
   flex-wrap: wrap;
   justify-content: space-between;
+  column-gap: var(--space-xs);
+  margin-inline: calc(-1 * var(--space-md));
 }
 
 .social-links a {
   display: flex;
-  flex: 1 0 auto;
+  flex: 1;
+  min-width: max-content;
   flex-direction: column;
   align-items: center;
   gap: 6px;

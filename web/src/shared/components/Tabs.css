@@ -31,7 +31,7 @@
 
 @media (hover: hover) {
   .tabs__tab:hover {
-    background: var(--color-surface);
+    color: var(--color-text);
   }
 }
 

@@ -9,12 +9,6 @@ import {
   type Cloud,
 } from './layOutWordCloud';
 
-const COLOR_COUNT = 4;
-
-function getColorIndex(term: string): number {
-  return ((term.codePointAt(0) ?? 0) + term.length) % COLOR_COUNT;
-}
-
 export function WordCloud({ terms }: { terms: PollResults['terms'] }) {
   const [cloud, setCloud] = useState<Cloud | null>(null);
   useEffect(() => setCloud((previousCloud) => layOutWordCloud(terms, previousCloud)), [terms]);
@@ -29,10 +23,10 @@ export function WordCloud({ terms }: { terms: PollResults['terms'] }) {
       >
         {cloud && (
           <g style={{ transform: cloud.transform }}>
-            {cloud.words.map(({ term, label, fontSize, x, y }) => (
+            {cloud.words.map(({ term, label, fontSize, colorIndex, x, y }) => (
               <text
                 key={term}
-                class={`word-cloud__color-${getColorIndex(term)}`}
+                class={`word-cloud__color-${colorIndex}`}
                 style={{ fontSize: `${fontSize}px`, transform: `translate(${x}px, ${y}px)` }}
               >
                 {label}

@@ -11,11 +11,13 @@ const FONT_SIZES = [18, 26, 36, 50];
 const MAX_LABEL_LENGTH = 28;
 const WORD_PADDING = 4;
 const MAX_SCALE = 1.4;
+const COLOR_COUNT = 4;
 
 interface CloudWord {
   term: string;
   label: string;
   fontSize: number;
+  colorIndex: number;
   x: number;
   y: number;
 }
@@ -43,7 +45,7 @@ function getFittingTransform(layout: CloudLayout): string {
 
 /**
  * Positions `terms`, which are sorted most frequent first. A word of `previousCloud` stays where
- * it was unless a larger one has grown into it, and new words take the free space.
+ * it was unless a larger one has grown into it, and keeps its colour. New words take the free space.
  */
 export function layOutWordCloud(terms: PollResults['terms'], previousCloud: Cloud | null): Cloud {
   const previousWords = new Map(previousCloud?.words.map((word) => [word.term, word]));
@@ -53,13 +55,14 @@ export function layOutWordCloud(terms: PollResults['terms'], previousCloud: Clou
 
   const existingTerms = terms.filter(({ text }) => previousWords.has(text));
   const newTerms = terms.filter(({ text }) => !previousWords.has(text));
-  const words = [...existingTerms, ...newTerms].flatMap(({ text, count }) => {
+  const words = [...existingTerms, ...newTerms].flatMap(({ text, count }, index) => {
     const label = truncateText(text, MAX_LABEL_LENGTH);
     const fontSize = getFontSize(count, maxCount);
     const sprite = layout.getSprite(label, { ...CLOUD_FONT, fontSize, padding: WORD_PADDING });
-    const { x = 0, y = 0 } = previousWords.get(text) ?? {};
+    const { x = 0, y = 0, colorIndex = index % COLOR_COUNT } = previousWords.get(text) ?? {};
     const position = sprite && layout.place(sprite, { x, y });
-    return position ? [{ term: text, label, fontSize, x: position.x, y: position.y }] : [];
+    if (!position) return [];
+    return [{ term: text, label, fontSize, colorIndex, x: position.x, y: position.y }];
   });
   return { words, transform: getFittingTransform(layout) };
 }

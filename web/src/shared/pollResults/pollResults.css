@@ -8,7 +8,7 @@
   --figures-color: var(--color-muted-text);
   display: grid;
   grid-template-columns: 1fr auto;
-  align-items: end;
+  align-items: last baseline;
   gap: 0.4em 0.8em;
 }
 
@@ -140,6 +140,10 @@
   transition:
     transform 600ms ease-in-out,
     font-size 600ms ease-in-out;
+}
+
+.word-cloud text {
+  unicode-bidi: plaintext;
 }
 
 .word-cloud__color-0 {
