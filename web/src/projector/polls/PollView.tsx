@@ -67,7 +67,7 @@ export function PollView({ run, children }: PollViewProps) {
         <div class="split-view__footer">
           <p class="audience-count">
             <Icon path={mdiAccountMultiple} size="1.2em" />
-            {describeResponseCount(data?.responseCount ?? 0, session.mode, metrics)}
+            {data && describeResponseCount(data.responseCount, session.mode, metrics)}
           </p>
           {session.mode === 'live' && <RunStatus run={run} clock={projected} />}
           {children}
