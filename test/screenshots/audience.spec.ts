@@ -4,6 +4,7 @@ import {
   setQuestionPinnedOperation,
   setQuestionStateOperation,
 } from '@cuelight/domain/operations/questions';
+import { setParticipantBlockedOperation } from '@cuelight/domain/operations/sessions';
 import type { Page } from '@playwright/test';
 import {
   clickUpvote,
@@ -18,7 +19,13 @@ import {
   submitLeadForm,
   waitUntilJoined,
 } from '../support/audiencePage';
-import { changeSettings, openNewPoll, startSurvey, startTalk } from '../support/audienceSessions';
+import {
+  changeSettings,
+  listSessionDocuments,
+  openNewPoll,
+  startSurvey,
+  startTalk,
+} from '../support/audienceSessions';
 import { captureScene } from '../support/browser/captureScene';
 import { expect, test } from '../support/browser/fixtures';
 import { cutNetwork, restoreNetwork } from '../support/browser/network';
@@ -29,7 +36,7 @@ import {
   shareRecording,
   startRecordableSession,
 } from '../support/recordings';
-import { endSession, showSlide } from '../support/sessions';
+import { endSession, getSession, showSlide } from '../support/sessions';
 
 const CLOUD_TERM_COUNTS = {
   confidence: 12,
@@ -82,6 +89,10 @@ test('joining', async ({ openWebPage }) => {
   await page.goto('/p/revoked');
   await page.getByText('This link doesn’t work').waitFor();
   await captureWebScene(page, 'link-not-found');
+
+  await page.goto('/unavailable');
+  await page.getByText('Cuelight is busy right now').waitFor();
+  await captureWebScene(page, 'page-retry');
 });
 
 test('slides', async ({ openWebPage }) => {
@@ -125,6 +136,20 @@ test('slides', async ({ openWebPage }) => {
   await captureWebScene(page, 'slide-link-unavailable');
 });
 
+test('slide with a video', async ({ openWebPage }) => {
+  const talk = await startTalk();
+  const video = { url: 'https://videos.example/demo.mp4', title: 'Demo', thumbnailUrl: null };
+  const { slide } = await getSession(talk);
+  await updateSessionAsServer(talk, { slide: { ...slide, video } });
+  const page = await waitUntilJoined(await openWebPage(talk.joinPath));
+  await captureWebScene(page, 'video');
+
+  await page.route(video.url, (route) => route.fulfill({ status: 404 }));
+  await page.getByRole('button', { name: 'Play: Demo' }).click();
+  await page.getByText('Video not available').waitFor();
+  await captureWebScene(page, 'video-unavailable');
+});
+
 test('polls', async ({ openWebPage }) => {
   const talk = await startTalk({ pageCount: 10 });
   const { sessionId } = talk;
@@ -134,6 +159,8 @@ test('polls', async ({ openWebPage }) => {
   const choiceRun = await openNewPoll(talk);
   await page.getByLabel('Every week').check();
   await captureWebScene(page, 'poll-open');
+  await captureScene(page, 'poll-open-tablet', 'tablet');
+  await captureScene(page, 'poll-open-landscape', 'appLandscape');
   await storeResponses(sessionId, choiceRun.runId, [
     ...repeat([0], 4),
     ...repeat([1], 9),
@@ -234,6 +261,7 @@ test('questions and contact', async ({ openWebPage }) => {
   await sendQuestion(page, 'Did support tickets go up at first?');
   await expect(getQuestionRows(page)).toHaveCount(4);
   await clickUpvote(page, 'database');
+  await page.getByRole('button', { name: 'Upvote, 2 votes' }).waitFor();
   await page.getByLabel('Ask a question').fill('And on Fridays?');
   await captureWebScene(page, 'questions');
 
@@ -252,6 +280,59 @@ test('questions and contact', async ({ openWebPage }) => {
   await page.getByText('This session has ended').waitFor();
   await page.getByLabel('4 stars').check();
   await captureWebScene(page, 'ended');
+});
+
+test('late answer and blocked participant', async ({ openWebPage }) => {
+  const talk = await startTalk({ pageCount: 0 });
+  const { presenter, sessionId } = talk;
+  const page = await waitUntilJoined(await openWebPage(talk.joinPath));
+  const question = 'האם לשחרר ביום שישי?';
+  await openNewPoll(talk, { question, options: ['כן!', 'רק עם Feature flag', 'לא'] });
+  await page.getByLabel('כן!').check();
+  await captureWebScene(page, 'poll-right-to-left');
+
+  await cutNetwork(page);
+  await sendChoices(page);
+  const quiz = await openNewPoll(talk, { quiz: { correctChoices: [0], timeLimitSeconds: 300 } });
+  await restoreNetwork(page);
+  await page.getByText('closed before your answer arrived.').waitFor();
+  await sendChoices(page, 'Once a month');
+  await expectAnswerAccepted(page);
+  await presenter.call(revealQuizOperation, quiz);
+  await page.getByText('Not this time').waitFor();
+  await captureWebScene(page, 'late-answer-and-wrong-answer');
+
+  const [{ id: participantId }] = await listSessionDocuments(talk, 'participants');
+  await presenter.call(setParticipantBlockedOperation, {
+    sessionId,
+    participantId,
+    isBlocked: true,
+  });
+  await sendQuestion(page, 'Can I still ask?');
+  await page.getByRole('alert').waitFor();
+  await captureWebScene(page, 'blocked');
+});
+
+test('Spanish', async ({ openWebPage }) => {
+  const talk = await startTalk({ pageCount: 10, settings: { requiresQuestionApproval: true } });
+  await showSlide(talk.presenter, talk, 2);
+  const page = await openWebPage(talk.joinPath, { locale: 'es-ES' });
+  await page.getByRole('button', { name: 'Diapositiva anterior' }).click();
+  await page.getByRole('button', { name: 'Volver al directo' }).waitFor();
+  await page.getByRole('tab', { name: 'Preguntas' }).click();
+  await page.getByLabel('Haz una pregunta').fill('¿Cómo migráis la base de datos?');
+  await page.getByRole('button', { name: 'Enviar pregunta' }).click();
+  await page.getByRole('list', { name: 'Preguntas' }).getByText('¿Cómo migráis').waitFor();
+  await captureWebScene(page, 'questions-spanish');
+
+  await endSession(talk.presenter, talk);
+  await page.getByText('¿Qué te ha parecido?').waitFor();
+  await captureScene(page, 'ended-spanish-tablet', 'tablet');
+
+  const survey = await startSurvey([{}, { type: 'rating' }]);
+  await page.goto(survey.joinPath);
+  await page.getByLabel('Every week').check();
+  await captureWebScene(page, 'survey-spanish');
 });
 
 test('ended with a recording', async ({ openWebPage }) => {

@@ -19,7 +19,7 @@ import {
   signInOnWeb,
 } from '../support/presenterPage';
 import { createAccount, createPresenter } from '../support/presenters';
-import { getSession, openPoll, showSlide, startSession } from '../support/sessions';
+import { endSession, getSession, openPoll, showSlide, startSession } from '../support/sessions';
 import { LONGEST_QUESTION } from '../support/storedResults';
 import { startTalk, storeQuestions } from '../support/talks';
 
@@ -63,6 +63,8 @@ test('library', async ({ openWebPage }) => {
   await captureScene(page, 'library', 'web');
   await page.getByRole('searchbox').fill('Board');
   await captureScene(page, 'library-search', 'web');
+  await page.getByRole('button', { name: 'Delete Board' }).click();
+  await captureScene(page, 'dialog-delete', 'web');
 });
 
 test('live session', async ({ openWebPage }) => {
@@ -111,7 +113,9 @@ test('live session', async ({ openWebPage }) => {
     }),
   );
   await expect(page.getByText('6 of 6 answered')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Like: 4' })).toBeVisible();
   await captureScene(page, 'live-poll-open', 'web');
+  await captureScene(page, 'live-poll-open-tablet', 'tablet');
 
   await openPoll(presenter, talk, talk.polls[2].id);
   await expect(page.getByRole('button', { name: 'Reveal answer' })).toBeVisible();
@@ -186,3 +190,36 @@ test('past session', async ({ openWebPage }) => {
     await captureScene(page, `results-${tabName.toLowerCase()}`, 'web');
   }
 });
+
+for (const { language, locale, questionsTab, slidesTab } of [
+  { language: 'German', locale: 'de-DE', questionsTab: /^Fragen/, slidesTab: 'Folien' },
+  { language: 'Spanish', locale: 'es-ES', questionsTab: /^Preguntas/, slidesTab: 'Diapositivas' },
+]) {
+  test(language, async ({ openWebPage }) => {
+    const suffix = language.toLowerCase();
+    const quiz = { correctChoices: [1], timeLimitSeconds: 300 };
+    const talk = await startTalk({ polls: [{ quiz }, { afterSlideIndex: 1 }] });
+    await openPoll(talk.presenter, talk, talk.polls[0].id);
+    await storeQuestions(talk, [
+      { text: 'هل يعمل هذا مع iOS؟', authorName: 'ليلى', upvotes: 3, reportCount: 1 },
+      { text: 'Who approves a rollback?', state: 'pending' },
+    ]);
+    const page = await openWebPage(PRESENTER_PATH, { ...LAPTOP, locale });
+    await page.locator('input[type=email]').fill(talk.presenter.email);
+    await page.locator('input[type=password]').fill(talk.presenter.password);
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('heading', { name: talk.deck.title })).toBeVisible();
+    await captureScene(page, `library-${suffix}`, 'web');
+
+    await page.goto(getPresenterSessionPath(talk));
+    await expect(page.getByText('Every week')).toBeVisible();
+    await captureScene(page, `live-${suffix}`, 'web');
+    await page.getByRole('tab', { name: questionsTab }).click();
+    await captureScene(page, `live-questions-${suffix}-tablet`, 'tablet');
+
+    await endSession(talk.presenter, talk);
+    await page.getByRole('tab', { name: slidesTab }).click();
+    await expect(page.getByRole('table')).toBeVisible();
+    await captureScene(page, `results-${suffix}`, 'web');
+  });
+}
