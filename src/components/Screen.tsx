@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useActiveColorScheme } from '../contexts/ColorSchemeProvider';
 import { sizes, space, type Palette } from '../styles/designTokens';
 import { useThemedStyles } from '../styles/useThemedStyles';
+import { ScreenFooter } from './ScreenFooter';
 
 const maxWidths = { form: sizes.maxFormWidth, content: sizes.maxContentWidth, full: undefined };
 
@@ -81,7 +82,7 @@ export function Screen({
           ) : (
             <View style={[styles.fill, bodyStyle]}>{children}</View>
           )}
-          {!!footer && <View style={styles.footer}>{footer}</View>}
+          {!!footer && <ScreenFooter>{footer}</ScreenFooter>}
         </View>
       </View>
     </KeyboardAvoidingView>
@@ -95,5 +96,4 @@ const createStyles = (palette: Palette) =>
     column: { flex: 1, width: '100%', alignSelf: 'center' },
     scrollContent: { flexGrow: 1, paddingBottom: space.lg },
     padded: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs },
-    footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
   });

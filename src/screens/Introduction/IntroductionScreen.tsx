@@ -57,12 +57,6 @@ export function IntroductionScreen({ navigation }: SignInScreenProps<'Introducti
           <Button variant="text" label={t('introduction.skip')} onPress={skipToSignIn} />
         </View>
       }
-      footer={
-        <Button
-          label={t(isLastPage ? 'introduction.start' : 'introduction.next')}
-          onPress={isLastPage ? continueToSignUp : () => setPageIndex(pageIndex + 1)}
-        />
-      }
     >
       <ScrollView
         ref={pagerRef}
@@ -104,6 +98,11 @@ export function IntroductionScreen({ navigation }: SignInScreenProps<'Introducti
           <View key={name} style={[styles.dot, index === pageIndex && styles.currentDot]} />
         ))}
       </View>
+      <Button
+        label={t(isLastPage ? 'introduction.start' : 'introduction.next')}
+        onPress={isLastPage ? continueToSignUp : () => setPageIndex(pageIndex + 1)}
+        style={styles.nextButton}
+      />
     </Screen>
   );
 }
@@ -129,4 +128,5 @@ const createStyles = (palette: Palette) =>
     dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, paddingVertical: space.md },
     dot: { width: 8, height: 8, borderRadius: radius.pill, backgroundColor: palette.mutedBar },
     currentDot: { width: 24, backgroundColor: palette.accent },
+    nextButton: { marginHorizontal: space.lg, marginVertical: space.md },
   });

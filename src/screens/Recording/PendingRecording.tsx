@@ -11,6 +11,7 @@ import {
   useRecordingStage,
   type RecordingStage,
 } from '../../components/recording/recordingStage';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import { usePalette } from '../../contexts/ColorSchemeProvider';
 import { useRecordingServices } from '../../contexts/RecordingProvider';
 import { useUploadState } from '../../hooks/useLocalRecordings';
@@ -61,18 +62,19 @@ function StageActions({ recording, stage }: StageProps) {
 
   if (isFailedStage(stage)) {
     return (
-      <Button
-        icon="refresh"
-        label={t('retry')}
-        isLoading={retry.isPending}
-        onPress={() => retry.mutate()}
-        style={styles.actions}
-      />
+      <ScreenFooter>
+        <Button
+          icon="refresh"
+          label={t('retry')}
+          isLoading={retry.isPending}
+          onPress={() => retry.mutate()}
+        />
+      </ScreenFooter>
     );
   }
   if (recording.status !== 'recording') return null;
   return (
-    <View style={styles.actions}>
+    <ScreenFooter>
       <Button
         label={t('openRemote')}
         onPress={() => navigation.navigate('LiveSession', { sessionId })}
@@ -82,7 +84,7 @@ function StageActions({ recording, stage }: StageProps) {
         label={t('finish')}
         onPress={() => void controller.finishRecording(sessionId)}
       />
-    </View>
+    </ScreenFooter>
   );
 }
 
@@ -118,5 +120,4 @@ const styles = StyleSheet.create({
   stage: { alignItems: 'center', justifyContent: 'center', gap: space.md, minHeight: 200 },
   stageText: { gap: space.xs, maxWidth: 360 },
   symbol: { width: SYMBOL_SIZE, height: SYMBOL_SIZE, borderRadius: radius.pill },
-  actions: { gap: space.sm, marginHorizontal: space.lg, marginVertical: space.md },
 });

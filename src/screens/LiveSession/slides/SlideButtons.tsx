@@ -51,7 +51,11 @@ export function SlideButtons({ slideIndex, pageCount, onMove }: SlideButtonsProp
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    bar: { flexDirection: 'row' },
+    bar: {
+      flexDirection: 'row',
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: palette.line,
+    },
     target: { paddingTop: space.sm, paddingBottom: space.md },
     previousTarget: { width: '32%', paddingStart: space.lg, paddingEnd: 6 },
     nextTarget: { flex: 1, paddingStart: 6, paddingEnd: space.lg },
