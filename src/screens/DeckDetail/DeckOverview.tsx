@@ -7,6 +7,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
 import { DetailHeading } from '../../components/library/DetailHeading';
+import { ScrollingRow } from '../../components/ScrollingRow';
 import { useDeckUpload } from '../../hooks/useDeckUpload';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppNavigation } from '../../navigation/routes';
@@ -55,25 +56,25 @@ export function DeckOverview({ polls, onAddPoll, ...statusProps }: DeckOverviewP
   return (
     <>
       <DetailHeading title={deck.title} facts={facts} />
+      {isReady && (
+        <ScrollingRow>
+          <Button
+            variant="tinted"
+            size="small"
+            icon="plus"
+            label={t('deck.addPollAfterSlide')}
+            onPress={onAddPoll}
+          />
+          <Button
+            variant="outline"
+            size="small"
+            icon="microphone-outline"
+            label={t('deck.recordings')}
+            onPress={() => navigation.navigate('RecordingList', { deckId: deck.id })}
+          />
+        </ScrollingRow>
+      )}
       <View style={styles.sections}>
-        {isReady && (
-          <View style={styles.shortcuts}>
-            <Button
-              variant="tinted"
-              size="small"
-              icon="plus"
-              label={t('deck.addPollAfterSlide')}
-              onPress={onAddPoll}
-            />
-            <Button
-              variant="outline"
-              size="small"
-              icon="microphone-outline"
-              label={t('deck.recordings')}
-              onPress={() => navigation.navigate('RecordingList', { deckId: deck.id })}
-            />
-          </View>
-        )}
         <ImportStatus {...statusProps} />
         {deck.notices.map((notice) => (
           <Banner
@@ -137,5 +138,4 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
     paddingBottom: space.lg,
   },
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

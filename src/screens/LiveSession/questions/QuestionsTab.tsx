@@ -2,17 +2,17 @@ import { sortQuestions, type Question } from '@cuelight/domain/questions';
 import type { Session } from '@cuelight/domain/sessions';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { ChipGroup } from '../../../components/ChipGroup';
 import { LoadingOrError } from '../../../components/LoadingOrError';
+import { ScrollingRow } from '../../../components/ScrollingRow';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useModal } from '../../../hooks/useModal';
 import { useSessionSettingsMutation } from '../../../hooks/useSessionSettings';
 import type { SubscriptionResult } from '../../../hooks/useSubscription';
-import { space } from '../../../styles/designTokens';
 import { PanelMessage } from '../PanelMessage';
 import { useStableOrder } from '../useStableOrder';
 import { QuestionActions } from './QuestionActions';
@@ -47,25 +47,19 @@ export function QuestionsTab({ session, questions, isReconnecting }: QuestionsTa
 
   return (
     <>
-      <View>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.filters}
-        >
-          <ChipGroup<QuestionFilter>
-            label={t('questions.filterLabel')}
-            size="compact"
-            options={[
-              { value: 'top', label: t('questions.filters.top') },
-              { value: 'newest', label: t('questions.filters.newest') },
-              ...moderationOptions,
-            ]}
-            value={filter}
-            onChange={setFilter}
-          />
-        </ScrollView>
-      </View>
+      <ScrollingRow>
+        <ChipGroup<QuestionFilter>
+          label={t('questions.filterLabel')}
+          size="compact"
+          options={[
+            { value: 'top', label: t('questions.filters.top') },
+            { value: 'newest', label: t('questions.filters.newest') },
+            ...moderationOptions,
+          ]}
+          value={filter}
+          onChange={setFilter}
+        />
+      </ScrollingRow>
       <QuestionList
         key={filter}
         session={session}
@@ -132,7 +126,3 @@ function QuestionList({ session, questions, filter, isReconnecting }: QuestionLi
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { paddingHorizontal: space.lg },
-});

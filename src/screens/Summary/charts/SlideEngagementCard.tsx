@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ListRow } from '../../../components/ListRow';
+import { ScrollingRow } from '../../../components/ScrollingRow';
 import {
   findLargestAudienceDrop,
   getSlideMetric,
@@ -12,14 +13,14 @@ import {
   type SlideMetric,
 } from '../../../services/results/slideEngagement';
 import { space } from '../../../styles/designTokens';
-import { AxisLabels } from './AxisLabels';
 import { ChartCard } from './ChartCard';
 import { SlideBars } from './SlideBars';
 import { SlideDetails } from './SlideDetails';
 
 export function SlideEngagementCard({ slides }: { slides: readonly SlideSummary[] }) {
   const { t } = useTranslation('summary');
-  const [metric, setMetric] = useState<SlideMetric>('activity');
+  const hasActivity = slides.some((slide) => getSlideMetric(slide, 'activity') > 0);
+  const [metric, setMetric] = useState<SlideMetric>(hasActivity ? 'activity' : 'time');
   // `null` follows the top slide of the metric.
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
 
@@ -43,22 +44,26 @@ export function SlideEngagementCard({ slides }: { slides: readonly SlideSummary[
       footer={
         <>
           <View style={styles.controls}>
-            <ChipGroup
-              label={t('slides.metricLabel')}
-              size="compact"
-              options={SLIDE_METRICS.map((value) => ({
-                value,
-                label: t(`slides.metrics.${value}`),
-              }))}
-              value={metric}
-              onChange={(value) => showMetric(value)}
-            />
-            {selectedSlide && (
-              <SlideDetails
-                slide={selectedSlide}
-                pageCount={slides.length}
-                onSelect={setChosenIndex}
+            <ScrollingRow>
+              <ChipGroup
+                label={t('slides.metricLabel')}
+                size="compact"
+                options={SLIDE_METRICS.map((value) => ({
+                  value,
+                  label: t(`slides.metrics.${value}`),
+                }))}
+                value={metric}
+                onChange={(value) => showMetric(value)}
               />
+            </ScrollingRow>
+            {selectedSlide && (
+              <View style={styles.details}>
+                <SlideDetails
+                  slide={selectedSlide}
+                  pageCount={slides.length}
+                  onSelect={setChosenIndex}
+                />
+              </View>
             )}
           </View>
           {drop && (
@@ -77,16 +82,11 @@ export function SlideEngagementCard({ slides }: { slides: readonly SlideSummary[
         selectedIndex={chosenIndex ?? topIndex}
         onSelect={setChosenIndex}
       />
-      <AxisLabels start="1" end={String(slides.length)} />
     </ChartCard>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    marginTop: -space.md,
-    paddingHorizontal: space.lg,
-    paddingBottom: space.md,
-    gap: space.xs,
-  },
+  controls: { marginTop: -space.md, paddingBottom: space.md, gap: space.xs },
+  details: { paddingHorizontal: space.lg },
 });
