@@ -61,6 +61,7 @@ export function ListRow({
           variant={isTitleBold ? 'bodyBold' : 'body'}
           color={isDestructive ? 'danger' : 'text'}
           numberOfLines={2}
+          style={styles.title}
         >
           {title}
         </AppText>
@@ -117,6 +118,8 @@ const createStyles = (palette: Palette) =>
     },
     contentBeforeTrailing: { paddingEnd: space.xs },
     text: { flex: 1, gap: 3 },
+    // As wide as its text, so that a right-to-left title starts beside the leading element too.
+    title: { alignSelf: 'flex-start', maxWidth: '100%' },
     value: { maxWidth: '50%' },
     trailing: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.sm },
   });

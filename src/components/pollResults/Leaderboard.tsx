@@ -57,5 +57,5 @@ const createStyles = (palette: Palette) =>
       backgroundColor: palette.surface,
     },
     leaderRank: { backgroundColor: palette.accent },
-    name: { flex: 1 },
+    name: { flexShrink: 1, marginEnd: 'auto' },
   });
