@@ -8,7 +8,7 @@ import { radius, space } from '../styles/designTokens';
 
 const PULSE_DURATION_MS = 800;
 
-export type SkeletonLayout = 'list' | 'thumbnailList' | 'grid' | 'detail';
+export type SkeletonLayout = 'list' | 'thumbnailList' | 'grid' | 'player' | 'detail' | 'summary';
 
 /** One grey shape. Put custom arrangements of them inside a `SkeletonGroup`. */
 export function SkeletonBlock({ style }: { style: StyleProp<ViewStyle> }) {
@@ -55,41 +55,68 @@ export function SkeletonGroup({ children, style }: SkeletonGroupProps) {
   );
 }
 
-export function Skeleton({ layout }: { layout: SkeletonLayout }) {
-  if (layout === 'grid') {
-    return (
-      <SkeletonGroup style={[styles.page, styles.grid]}>
-        {Array.from({ length: 8 }, (_, index) => (
-          <SkeletonBlock key={index} style={styles.gridCell} />
-        ))}
-      </SkeletonGroup>
-    );
-  }
-  if (layout === 'detail') {
-    return (
-      <SkeletonGroup style={styles.page}>
-        <View style={styles.lines}>
-          <SkeletonBlock style={styles.titleLine} />
-          <SkeletonBlock style={styles.subtitleLine} />
-        </View>
-        <SkeletonBlock style={styles.panel} />
-        <SkeletonBlock style={styles.panel} />
-      </SkeletonGroup>
-    );
-  }
+function SkeletonHeading() {
   return (
-    <SkeletonGroup style={styles.page}>
-      {Array.from({ length: 6 }, (_, index) => (
-        <View key={index} style={styles.row}>
-          {layout === 'thumbnailList' && <SkeletonBlock style={styles.thumbnail} />}
-          <View style={[styles.lines, styles.rowLines]}>
-            <SkeletonBlock style={styles.titleLine} />
-            <SkeletonBlock style={styles.subtitleLine} />
-          </View>
-        </View>
-      ))}
-    </SkeletonGroup>
+    <View style={styles.lines}>
+      <SkeletonBlock style={styles.titleLine} />
+      <SkeletonBlock style={styles.subtitleLine} />
+    </View>
   );
+}
+
+function SkeletonRows({ rowCount, hasThumbnails }: { rowCount: number; hasThumbnails: boolean }) {
+  return Array.from({ length: rowCount }, (_, index) => (
+    <View key={index} style={styles.row}>
+      {hasThumbnails && <SkeletonBlock style={styles.thumbnail} />}
+      <View style={styles.fill}>
+        <SkeletonHeading />
+      </View>
+    </View>
+  ));
+}
+
+export function Skeleton({ layout }: { layout: SkeletonLayout }) {
+  switch (layout) {
+    case 'list':
+    case 'thumbnailList':
+      return (
+        <SkeletonGroup style={styles.page}>
+          <SkeletonRows rowCount={6} hasThumbnails={layout === 'thumbnailList'} />
+        </SkeletonGroup>
+      );
+    case 'grid':
+      return (
+        <SkeletonGroup style={[styles.page, styles.grid]}>
+          {Array.from({ length: 8 }, (_, index) => (
+            <SkeletonBlock key={index} style={styles.gridCell} />
+          ))}
+        </SkeletonGroup>
+      );
+    case 'player':
+      return (
+        <SkeletonGroup style={styles.page}>
+          <SkeletonBlock style={styles.player} />
+          <SkeletonRows rowCount={1} hasThumbnails />
+          <SkeletonRows rowCount={3} hasThumbnails={false} />
+        </SkeletonGroup>
+      );
+    case 'detail':
+    case 'summary':
+      return (
+        <SkeletonGroup style={styles.page}>
+          <SkeletonHeading />
+          {layout === 'summary' && (
+            <View style={styles.row}>
+              <SkeletonBlock style={styles.tile} />
+              <SkeletonBlock style={styles.tile} />
+              <SkeletonBlock style={styles.tile} />
+            </View>
+          )}
+          <SkeletonBlock style={styles.panel} />
+          <SkeletonBlock style={styles.panel} />
+        </SkeletonGroup>
+      );
+  }
 }
 
 const styles = StyleSheet.create({
@@ -106,8 +133,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   thumbnail: { width: 112, height: 63 },
   lines: { gap: space.sm },
-  rowLines: { flex: 1 },
+  fill: { flex: 1 },
   titleLine: { width: '70%', height: 16 },
   subtitleLine: { width: '45%', height: 12 },
+  player: { aspectRatio: 16 / 9, borderRadius: radius.md },
+  tile: { flex: 1, height: 68, borderRadius: radius.md },
   panel: { height: 160, borderRadius: radius.lg },
 });

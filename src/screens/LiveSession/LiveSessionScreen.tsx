@@ -36,7 +36,7 @@ function LiveSession({ sessionId }: { sessionId: string }) {
     const failure = error ?? (connectionStatus === 'reconnecting' && createUnreachableError());
     return (
       <Screen header={<ScreenHeader />}>
-        <LoadingOrError error={failure} onRetry={retry} layout="detail" />
+        <LoadingOrError error={failure} onRetry={retry} layout="player" />
       </Screen>
     );
   }

@@ -13,7 +13,7 @@ import { ReadyRecording } from './ReadyRecording';
 import { ShareRecordingButton } from './RecordingSharing';
 
 export function RecordingScreen({ route, navigation }: AppScreenProps<'Recording'>) {
-  const { t } = useTranslation(['recording', 'common']);
+  const { t } = useTranslation(['recording', 'common', 'prepare']);
   const { recording, isLoading, error, retry } = useRecording(route.params.recordingId);
   const deletion = useDeleteRecordingMutation();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -25,13 +25,15 @@ export function RecordingScreen({ route, navigation }: AppScreenProps<'Recording
     if (recording) return <PendingRecording recording={recording} />;
     if (error) return <StatusPlaceholder status="error" error={error} onRetry={retry} />;
     if (isLoading || !deletion.isIdle)
-      return <StatusPlaceholder status="loading" layout="detail" />;
+      return <StatusPlaceholder status="loading" layout="player" />;
     return (
       <StatusPlaceholder
         status="empty"
         icon="movie-open-off-outline"
+        tone="neutral"
         title={t('missing.title')}
         message={t('missing.message')}
+        primaryAction={{ label: t('prepare:library.goBack'), onPress: () => navigation.goBack() }}
       />
     );
   }

@@ -103,7 +103,7 @@ export function SummaryScreen({ route }: AppScreenProps<'Summary'>) {
           </ScrollView>
         </>
       ) : (
-        <LoadingOrError error={error} onRetry={() => void refetch()} layout="detail" />
+        <LoadingOrError error={error} onRetry={() => void refetch()} layout="summary" />
       )}
     </Screen>
   );
