@@ -5,6 +5,7 @@ import {
   pairProjectorOperation,
 } from '@cuelight/domain/operations/projector';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { waitUntil } from '../../../dev/waitUntil';
 import { getAdminFirestore } from '../../../functions/src/core/firebaseAdmin';
@@ -26,6 +27,21 @@ import { endSession, getSession, showSlide } from '../../../test/support/session
 import { startTalk, storeNamedParticipants, waitForRoomSlide } from '../../../test/support/talks';
 import { testStack } from '../../../test/support/testStack';
 import { PARTICIPANT_PAGE_SIZE } from '../../hooks/useParticipants';
+
+describe('on a tablet in landscape', () => {
+  const originalWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...originalWindow, width: 1180, height: 820 } }));
+  afterAll(() => Dimensions.set({ window: originalWindow }));
+
+  it('shows the speaker notes in full, in place of their preview', async () => {
+    const talk = await startTalk();
+
+    await renderRemote(talk);
+
+    expect(await screen.findByText(talk.deck.slides[0].speakerNotes)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Speaker notes' })).toBeNull();
+  });
+});
 
 describe('moving slides', () => {
   it('shows the room slide 2 after a swipe forward', async () => {

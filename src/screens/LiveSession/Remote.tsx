@@ -10,13 +10,14 @@ import { getLocalSlideIndex, type SlidePosition } from '../../services/live/Slid
 import { usePollControls } from './polls/usePollControls';
 import { RemoteBanners } from './RemoteBanners';
 import { RemoteHeader } from './RemoteHeader';
-import { RemoteLayout } from './RemoteLayout';
+import { RemoteLayout, type OverviewLayout } from './RemoteLayout';
 import { RemotePanels, type PanelName } from './RemotePanels';
 import { SessionHeading } from './SessionHeading';
 import { RemoteSheets, type SheetName } from './sheets/RemoteSheets';
 import { SlideButtons } from './slides/SlideButtons';
 import { SlideInfoRow } from './slides/SlideInfoRow';
 import { SlideStage } from './slides/SlideStage';
+import { SpeakerNotes } from './slides/SpeakerNotes';
 
 interface RemoteProps {
   remote: SessionRemote;
@@ -35,6 +36,7 @@ export function Remote({ remote, session, position, isReconnecting, onEndPress }
   const [isStageCollapsed, setIsStageCollapsed] = useState(false);
   const hasSlides = session.pageCount > 0;
   const slideIndex = getLocalSlideIndex(position);
+  const speakerNotes = deck.slides?.[slideIndex]?.speakerNotes;
   const isTalk = session.mode === 'live';
 
   useEffect(() => remote.setSlides(deck.slides ?? []), [remote, deck.slides]);
@@ -48,7 +50,9 @@ export function Remote({ remote, session, position, isReconnecting, onEndPress }
   }
   const moveBy = (slideCount: number) => completeMove(remote.moveBy(slideCount));
 
-  const renderSlides = (stageWidth: number) => (
+  const toggleNotesPanel = () => setPanel(panel === 'notes' ? 'polls' : 'notes');
+
+  const renderSlides = ({ stageWidth, hasRoomForNotes }: OverviewLayout) => (
     <>
       {!isStageCollapsed && (
         <SlideStage
@@ -66,8 +70,9 @@ export function Remote({ remote, session, position, isReconnecting, onEndPress }
         slideIndex={slideIndex}
         areNotesExpanded={panel === 'notes'}
         onNextSlidePress={() => setSheet('slides')}
-        onNotesPress={() => setPanel(panel === 'notes' ? 'polls' : 'notes')}
+        onNotesPress={hasRoomForNotes ? undefined : toggleNotesPanel}
       />
+      {hasRoomForNotes && <SpeakerNotes key={slideIndex} text={speakerNotes} isInset={false} />}
     </>
   );
 
@@ -94,7 +99,7 @@ export function Remote({ remote, session, position, isReconnecting, onEndPress }
           <RemotePanels
             session={session}
             slideIndex={hasSlides ? slideIndex : null}
-            speakerNotes={deck.slides?.[slideIndex]?.speakerNotes ?? ''}
+            speakerNotes={speakerNotes}
             pollControls={pollControls}
             isReconnecting={isReconnecting}
             panel={panel}

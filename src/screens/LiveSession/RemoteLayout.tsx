@@ -12,12 +12,19 @@ const PORTRAIT_RESERVED_HEIGHT = 420;
 const MIN_STAGE_WIDTH = 200;
 const MIN_PANEL_WIDTH = 320;
 const LANDSCAPE_OVERVIEW_FRACTION = 0.52;
+const MIN_NOTES_HEIGHT = 120;
+
+export interface OverviewLayout {
+  stageWidth: number;
+  /** True on a tablet in landscape, where the column continues below the slide. */
+  hasRoomForNotes: boolean;
+}
 
 interface RemoteLayoutProps {
   header: ReactNode;
   banners: ReactNode;
   /** The slides, or the title of a session without any. */
-  renderOverview: (stageWidth: number) => ReactNode;
+  renderOverview: (layout: OverviewLayout) => ReactNode;
   panels: ReactNode;
   footer: ReactNode;
 }
@@ -44,6 +51,8 @@ export function RemoteLayout({
     MIN_STAGE_WIDTH,
     Math.min(columnWidth - 2 * space.lg, freeHeight * STAGE_ASPECT_RATIO),
   );
+  const hasRoomForNotes =
+    isLandscape && freeHeight - stageWidth / STAGE_ASPECT_RATIO >= MIN_NOTES_HEIGHT;
 
   // Both orientations have one tree, so a rotation keeps the state of every part.
   return (
@@ -51,7 +60,9 @@ export function RemoteLayout({
       {header}
       {banners}
       <View style={[styles.fill, isLandscape && styles.columns]}>
-        <View style={[styles.overview, { width: columnWidth }]}>{renderOverview(stageWidth)}</View>
+        <View style={[styles.overview, { width: columnWidth }]}>
+          {renderOverview({ stageWidth, hasRoomForNotes })}
+        </View>
         <View style={styles.fill}>
           <View style={styles.fill}>{panels}</View>
           {footer}

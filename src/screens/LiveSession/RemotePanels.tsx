@@ -28,7 +28,7 @@ interface RemotePanelsProps {
   session: Session;
   /** `null` in a session without slides. */
   slideIndex: number | null;
-  speakerNotes: string;
+  speakerNotes: string | undefined;
   pollControls: PollControls;
   isReconnecting: boolean;
   panel: PanelName;

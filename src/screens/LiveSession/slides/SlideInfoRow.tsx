@@ -19,7 +19,8 @@ interface SlideInfoRowProps {
   slideIndex: number;
   areNotesExpanded: boolean;
   onNextSlidePress: () => void;
-  onNotesPress: () => void;
+  /** Absent where the notes are shown in full, which hides their preview. */
+  onNotesPress: (() => void) | undefined;
 }
 
 export function SlideInfoRow({
@@ -32,7 +33,8 @@ export function SlideInfoRow({
 }: SlideInfoRowProps) {
   const { t } = useTranslation('remote');
   const nextSlide = deck.slides?.[slideIndex + 1];
-  const notes = deck.slides?.[slideIndex]?.speakerNotes ?? '';
+  const slide = deck.slides?.[slideIndex];
+  const notesText = slide && (slide.speakerNotes || t('slides.noNotes'));
   const isLastSlide = slideIndex === session.pageCount - 1;
   const counterText = `${slideIndex + 1} / ${session.pageCount}`;
   useIosAnnouncement(counterText);
@@ -65,27 +67,29 @@ export function SlideInfoRow({
           </AppText>
           <ElapsedTime startedAt={session.startedAt} />
         </View>
-        <Touchable
-          aria-label={t('slides.speakerNotes')}
-          aria-expanded={areNotesExpanded}
-          onPress={onNotesPress}
-          style={styles.notes}
-        >
-          <AppText
-            variant="caption"
-            color={areNotesExpanded ? 'accent' : 'mutedText'}
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
-            style={styles.notesText}
+        {onNotesPress && (
+          <Touchable
+            aria-label={t('slides.speakerNotes')}
+            aria-expanded={areNotesExpanded}
+            onPress={onNotesPress}
+            style={styles.notes}
           >
-            {areNotesExpanded ? t('slides.hideNotes') : notes || t('slides.noNotes')}
-          </AppText>
-          <Icon
-            name={areNotesExpanded ? 'chevron-up' : 'chevron-down'}
-            size={18}
-            color={areNotesExpanded ? 'accent' : 'mutedText'}
-          />
-        </Touchable>
+            <AppText
+              variant="caption"
+              color={areNotesExpanded ? 'accent' : 'mutedText'}
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+              style={styles.notesText}
+            >
+              {areNotesExpanded ? t('slides.hideNotes') : notesText}
+            </AppText>
+            <Icon
+              name={areNotesExpanded ? 'chevron-up' : 'chevron-down'}
+              size={18}
+              color={areNotesExpanded ? 'accent' : 'mutedText'}
+            />
+          </Touchable>
+        )}
       </View>
     </View>
   );
