@@ -67,7 +67,7 @@ const createStyles = (palette: Palette) =>
     tab: {
       flexGrow: 1,
       flexShrink: 1,
-      minWidth: 80,
+      minWidth: 64,
       minHeight: 46,
       flexDirection: 'row',
       alignItems: 'center',

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { NewPasswordPrompt } from '../components/signIn/NewPasswordPrompt';
-import { usePalette } from '../contexts/ColorSchemeProvider';
+import { space } from '../styles/designTokens';
 import { accountTabs } from './accountScreens';
 import { MainTabs } from './navigators';
 import { prepareTabs } from './prepareScreens';
@@ -12,6 +13,7 @@ import type { MainTabParamList } from './routes';
 import { summaryTabs } from './summaryScreens';
 
 const TAB_BAR_HEIGHT = 56;
+const MAX_LABEL_FONT_SCALE = 1.2;
 
 const TAB_ICONS: Record<keyof MainTabParamList, { selected: IconName; unselected: IconName }> = {
   Library: { selected: 'view-grid', unselected: 'view-grid-outline' },
@@ -20,9 +22,24 @@ const TAB_ICONS: Record<keyof MainTabParamList, { selected: IconName; unselected
   Settings: { selected: 'cog', unselected: 'cog-outline' },
 };
 
+function TabLabel({ text, isSelected }: { text: string; isSelected: boolean }) {
+  return (
+    <View style={styles.label}>
+      <AppText
+        variant="label"
+        color={isSelected ? 'accent' : 'mutedText'}
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
 export function MainTabNavigator() {
   const { t } = useTranslation();
-  const palette = usePalette();
   const insets = useSafeAreaInsets();
 
   return (
@@ -32,9 +49,9 @@ export function MainTabNavigator() {
           headerShown: false,
           title: t(`tabs.${route.name}`),
           tabBarAccessibilityLabel: t(`tabs.${route.name}`),
-          tabBarInactiveTintColor: palette.mutedText,
           tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
-          tabBarLabelStyle: styles.label,
+          tabBarLabelPosition: 'below-icon',
+          tabBarLabel: ({ focused, children }) => <TabLabel text={children} isSelected={focused} />,
           tabBarIcon: ({ focused }) => (
             <Icon
               name={TAB_ICONS[route.name][focused ? 'selected' : 'unselected']}
@@ -53,5 +70,6 @@ export function MainTabNavigator() {
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  // Extends into the tab's padding, which the longest German label needs at a width of 320.
+  label: { alignSelf: 'stretch', marginHorizontal: -space.xs },
 });
