@@ -13,7 +13,7 @@ export function ExportLeadsButton({ sessionId }: { sessionId: string | null }) {
   const csvExport = useCsvExportMutation(sessionId);
   return (
     <Button
-      variant="tinted"
+      variant={sessionId === null ? 'tinted' : 'text'}
       size="small"
       icon="tray-arrow-down"
       label={t('leads.export')}

@@ -3,17 +3,9 @@ import { POLL_TYPE_TRAITS } from '@cuelight/domain/pollTypes';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
 import { ListRow, type ListRowProps } from '../ListRow';
-import { POLL_TYPE_ICONS } from './pollTypeIcons';
-
-function getPollIcon(poll: Poll): IconName {
-  if (poll.quiz) {
-    return 'trophy-outline';
-  }
-  return poll.isWordCloud ? 'cloud-outline' : POLL_TYPE_ICONS[poll.type];
-}
+import { getPollIcon } from './pollTypeIcons';
 
 interface PollRowProps extends Pick<
   ListRowProps,

@@ -1,3 +1,4 @@
+import type { Poll } from '@cuelight/domain/polls';
 import type { PollType } from '@cuelight/domain/pollTypes';
 
 import type { IconName } from '../Icon';
@@ -8,3 +9,10 @@ export const POLL_TYPE_ICONS: Record<PollType, IconName> = {
   open: 'message-text-outline',
   rating: 'star-outline',
 };
+
+export function getPollIcon(poll: Poll): IconName {
+  if (poll.quiz) {
+    return 'trophy-outline';
+  }
+  return poll.isWordCloud ? 'cloud-outline' : POLL_TYPE_ICONS[poll.type];
+}

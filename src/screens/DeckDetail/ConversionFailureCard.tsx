@@ -40,6 +40,26 @@ export function ConversionFailureCard({
   const reason = t(`conversionError.${error}.title`);
   const size = isReplacement ? 'small' : 'large';
 
+  const retryButton = (
+    <Button
+      key="retry"
+      size={size}
+      variant={isTransient ? 'primary' : 'outline'}
+      label={t('deck.retry')}
+      isLoading={retry.isPending}
+      onPress={() => retry.mutate({ deckId: deck.id })}
+    />
+  );
+  const chooseFileButton = (
+    <Button
+      key="chooseFile"
+      size={size}
+      variant={isTransient ? 'outline' : 'primary'}
+      label={t('import.chooseAnotherFile')}
+      onPress={onChooseFile}
+    />
+  );
+
   return (
     <Card style={styles.card}>
       {!isReplacement && (
@@ -64,19 +84,7 @@ export function ConversionFailureCard({
         </AppText>
       </View>
       <View style={isReplacement ? styles.actionRow : styles.actionColumn}>
-        <Button
-          size={size}
-          variant={isTransient ? 'primary' : 'outline'}
-          label={t('deck.retry')}
-          isLoading={retry.isPending}
-          onPress={() => retry.mutate({ deckId: deck.id })}
-        />
-        <Button
-          size={size}
-          variant={isTransient ? 'outline' : 'primary'}
-          label={t('import.chooseAnotherFile')}
-          onPress={onChooseFile}
-        />
+        {isTransient ? [retryButton, chooseFileButton] : [chooseFileButton, retryButton]}
         {isReplacement ? (
           <Button
             size={size}

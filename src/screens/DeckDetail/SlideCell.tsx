@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 6,
     rowGap: space.xs,
+    alignContent: 'center',
     minHeight: 22,
   },
 });

@@ -19,6 +19,7 @@ import { useEffectivePlan } from '../../hooks/useEffectivePlan';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { AppScreenProps } from '../../navigation/routes';
 import { space } from '../../styles/designTokens';
+import { formatAddress } from '../../utils/formatAddress';
 import { DeckLimitPrompt, ImportRefusal } from './ImportRefusal';
 import { useDeckImport } from './useDeckImport';
 
@@ -113,7 +114,9 @@ export function ImportScreen({ navigation, route }: AppScreenProps<'Import'>) {
         <ListRow
           icon="laptop"
           title={t('import.laptopTitle')}
-          subtitle={t('import.laptopMessage', { url: getPageUrl(webUrl, 'presenter') })}
+          subtitle={t('import.laptopMessage', {
+            url: formatAddress(getPageUrl(webUrl, 'presenter')),
+          })}
         />
       )}
     </Screen>

@@ -40,6 +40,7 @@ export function LeadsScreen() {
       <StatusPlaceholder
         status="empty"
         icon="magnify"
+        tone="neutral"
         title={t('leads.noMatchTitle')}
         message={t('leads.noMatchMessage')}
       />

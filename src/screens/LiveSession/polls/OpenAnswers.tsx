@@ -20,6 +20,7 @@ import { useStableOrder } from '../useStableOrder';
 
 const NEWEST_ANSWER_COUNT = 3;
 export const ANSWER_PAGE_SIZE = 100;
+const ANSWER_GAP = 6;
 const NO_ANSWERS: OpenAnswer[] = [];
 
 interface RunReference {
@@ -70,8 +71,12 @@ export function AllAnswersButton({ question, ...run }: RunReference & { question
   );
 }
 
-function AnswerList({ sessionId, runId }: RunReference) {
+function AnswerSeparator() {
   const styles = useThemedStyles(createStyles);
+  return <View style={styles.separator} />;
+}
+
+function AnswerList({ sessionId, runId }: RunReference) {
   const answers = useOpenAnswers(sessionId, runId, ANSWER_PAGE_SIZE);
   const { items, touchProps, dragProps } = useStableOrder(answers.items ?? NO_ANSWERS);
 
@@ -84,7 +89,7 @@ function AnswerList({ sessionId, runId }: RunReference) {
       {...dragProps}
       data={items}
       keyExtractor={(answer) => answer.id}
-      contentContainerStyle={styles.list}
+      ItemSeparatorComponent={AnswerSeparator}
       onEndReached={answers.loadMore}
       testID="answer-list"
       renderItem={({ item }) => <AnswerRow sessionId={sessionId} runId={runId} answer={item} />}
@@ -131,7 +136,8 @@ const AnswerRow = memo(function AnswerRow({
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    list: { gap: 6 },
+    list: { gap: ANSWER_GAP },
+    separator: { height: ANSWER_GAP },
     viewAllButton: { alignSelf: 'center' },
     row: {
       flexDirection: 'row',

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { getPollIcon } from '../../../components/library/pollTypeIcons';
 import { Touchable } from '../../../components/Touchable';
 import { sizes, space, type Palette } from '../../../styles/designTokens';
 import { useThemedStyles } from '../../../styles/useThemedStyles';
@@ -50,7 +51,7 @@ export function PollRow({ sessionId, poll, latestRunId, controls }: PollRowProps
         style={styles.summary}
       >
         <Icon
-          name={latestRunId ? 'check-circle-outline' : 'poll'}
+          name={latestRunId ? 'check-circle-outline' : getPollIcon(poll)}
           size={22}
           color={latestRunId ? 'success' : 'accent'}
         />
