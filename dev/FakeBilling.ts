@@ -21,6 +21,8 @@ export class FakeBilling implements Billing {
   outcome: PurchaseResult['status'] | 'failed' = 'purchased';
   /** Makes every request that needs the store reject. */
   isStoreReachable = true;
+  /** Leaves every request for products unanswered. */
+  isStoreStalled = false;
   managementOpenCount = 0;
 
   private readonly purchases: StorePurchase[] = [];
@@ -35,6 +37,9 @@ export class FakeBilling implements Billing {
 
   async getProducts(productIds: readonly string[]): Promise<SubscriptionProduct[]> {
     this.assertStoreIsReachable();
+    if (this.isStoreStalled) {
+      return new Promise(() => undefined);
+    }
     return PRODUCTS.filter(({ productId }) => productIds.includes(productId));
   }
 

@@ -7,6 +7,15 @@ const launchOptionsSchema = z.object({
   route: z
     .object({ name: z.string(), params: z.record(z.string(), z.unknown()).optional() })
     .optional(),
+  /** Overrides these fields of `FakeBilling`. */
+  billing: z
+    .object({
+      outcome: z.enum(['purchased', 'pending', 'cancelled', 'failed']),
+      isStoreReachable: z.boolean(),
+      isStoreStalled: z.boolean(),
+    })
+    .partial()
+    .optional(),
 });
 
 /** How a test starts the app, to skip the screens that it is not about. */

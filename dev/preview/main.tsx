@@ -28,13 +28,20 @@ async function startPreview(): Promise<void> {
   url.searchParams.delete('launch');
   history.replaceState(null, '', url);
 
+  const dependencies = createDevDependencies(
+    createBrowserDeviceDependencies(),
+    firebase,
+    addresses,
+  );
+  Object.assign(dependencies.billing, launchOptions.billing);
+
   const rootElement = document.createElement('div');
   rootElement.id = 'root';
   document.body.append(rootElement);
   // A crash that the app's error boundary catches should still fail a browser test.
   createRoot(rootElement, { onCaughtError: (error) => reportError(error) }).render(
     <App
-      dependencies={createDevDependencies(createBrowserDeviceDependencies(), firebase, addresses)}
+      dependencies={dependencies}
       initialNavigationState={getInitialNavigationState(launchOptions)}
     />,
   );

@@ -1,13 +1,15 @@
 import { getUserPath } from '@cuelight/domain/firestorePaths';
 import { Timestamp } from 'firebase-admin/firestore';
+import { getPreviewLaunchUrl, type LaunchOptions } from '../../dev/preview/launchOptions';
 import { getAdminFirestore } from '../../functions/src/core/firebaseAdmin';
-import { captureScene } from '../support/browser/captureScene';
+import { captureScene, captureSceneWithText } from '../support/browser/captureScene';
 import { test } from '../support/browser/fixtures';
 import { cutNetwork } from '../support/browser/network';
 import { createId } from '../support/clients';
 import { createReadyDeck } from '../support/decks';
 import { createAccount, createPresenter } from '../support/presenters';
 import { getTimeInDays } from '../support/stores';
+import { testStack } from '../support/testStack';
 
 test('settings and upgrade', async ({ openApp }) => {
   const presenter = await createPresenter();
@@ -62,10 +64,36 @@ test('paywall for a limit', async ({ openApp }) => {
   await captureScene(page, 'paywall-unverified');
 });
 
+test('paywall with a slow, unreachable or deferring store', async ({ openWebPage }) => {
+  const account = await createAccount();
+  const route = { name: 'Paywall' };
+  const openPaywall = (billing: LaunchOptions['billing']) =>
+    openWebPage(getPreviewLaunchUrl(testStack.previewUrl, { account, route, billing }));
+
+  const stalledPage = await openPaywall({ isStoreStalled: true });
+  await captureSceneWithText(stalledPage, 'Getting prices', 'paywall-loading');
+
+  const unreachablePage = await openPaywall({ isStoreReachable: false });
+  await captureSceneWithText(unreachablePage, 'Couldn’t get prices', 'paywall-no-prices');
+
+  const pendingPage = await openPaywall({ outcome: 'pending' });
+  await pendingPage.getByRole('button', { name: /^Subscribe/ }).click();
+  await captureSceneWithText(pendingPage, 'waiting for approval', 'paywall-pending');
+});
+
+test('paywall on the Pro plan', async ({ openApp }) => {
+  const page = await openApp(await createAccount({ plan: 'pro' }), { route: { name: 'Paywall' } });
+  await captureSceneWithText(page, 'You have Cuelight Pro', 'paywall-already-pro');
+});
+
 test('account actions', async ({ openApp }) => {
   const account = await createAccount();
   const page = await openApp(account);
   await page.getByLabel('Settings').click();
+  await page.getByText('Test Presenter').click();
+  await captureSceneWithText(page, 'Your name', 'settings-name');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
   await page.getByText('Sign out').click();
   await page.getByText('Sign out of Cuelight?').waitFor();
   await captureScene(page, 'sign-out');

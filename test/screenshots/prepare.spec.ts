@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { Timestamp } from 'firebase-admin/firestore';
 import { SAMPLE_VIDEO_PATH, PRIVATE_YOUTUBE_ID } from '../../dev/videoProviderServer';
-import { captureScene } from '../support/browser/captureScene';
+import { captureScene, captureSceneWithText } from '../support/browser/captureScene';
 import { expect, test } from '../support/browser/fixtures';
 import { chooseDeckFile, openImportScreen, openLibraryItem } from '../support/browser/library';
 import { cutNetwork, stallNetwork } from '../support/browser/network';
@@ -29,15 +29,10 @@ const OPTIONS = ['Every day', 'Every week', 'Once a month'];
 const clickButton = (app: Page, name: string) =>
   app.getByRole('button', { name, exact: true }).click();
 
-async function captureWhenVisible(app: Page, text: string | RegExp, sceneName: string) {
-  await expect(app.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScene(app, sceneName);
-}
-
 test('Library', async ({ openApp }) => {
   const presenter = await createPresenter({ plan: 'pro' });
   const app = await openApp(presenter);
-  await captureWhenVisible(app, 'Bring your first talk', 'library-empty');
+  await captureSceneWithText(app, 'Bring your first talk', 'library-empty');
 
   const failedDeck = await createReadyDeck(presenter, { title: 'Board update', pageCount: 1 });
   await markDeckFailed(failedDeck, 'passwordProtected');
@@ -46,21 +41,21 @@ test('Library', async ({ openApp }) => {
   await updateDeck(longDeck.deckId, { lastUsedAt: Timestamp.fromMillis(Date.now() - 4 * 864e5) });
   await markDeckProcessing(await createReadyDeck(presenter, { title: 'Q1 roadmap' }), 40);
   await startSession(presenter, (await createReadyDeck(presenter, { pageCount: 10 })).deckId);
-  await captureWhenVisible(app, 'Resume', 'library');
+  await captureSceneWithText(app, 'Resume', 'library');
 
   await clickButton(app, 'New');
-  await captureWhenVisible(app, 'Add to your library', 'library-new');
+  await captureSceneWithText(app, 'Add to your library', 'library-new');
   await clickButton(app, 'Close');
   await clickButton(app, 'More actions for Board update');
   await app.getByRole('button', { name: 'Delete deck' }).click();
-  await captureWhenVisible(app, 'Delete this deck?', 'library-delete');
+  await captureSceneWithText(app, 'Delete this deck?', 'library-delete');
   await clickButton(app, 'Cancel');
 
   await cutNetwork(app);
-  await captureWhenVisible(app, 'Offline', 'library-offline');
+  await captureSceneWithText(app, 'Offline', 'library-offline');
   await clickButton(app, 'Search library');
   await app.getByPlaceholder('Search library').fill('quantum');
-  await captureWhenVisible(app, 'Nothing found', 'library-no-match');
+  await captureSceneWithText(app, 'Nothing found', 'library-no-match');
 });
 
 for (const { sceneName, breakNetwork, getPlaceholder } of [
@@ -92,9 +87,9 @@ test('Import', async ({ openApp }) => {
   const presenter = await createPresenter();
   const app = await openApp(presenter);
   await openImportScreen(app);
-  await captureWhenVisible(app, 'Choose your slides', 'import');
+  await captureSceneWithText(app, 'Choose your slides', 'import');
   await chooseDeckFile(app, 'Annual report.pptx', Buffer.alloc(31 * MEGABYTE));
-  await captureWhenVisible(app, 'This file is too large', 'import-too-large');
+  await captureSceneWithText(app, 'This file is too large', 'import-too-large');
   await clickButton(app, 'Back');
 
   let chunkCount = 0;
@@ -105,13 +100,13 @@ test('Import', async ({ openApp }) => {
   });
   await openImportScreen(app);
   await chooseDeckFile(app, 'Q1 roadmap.pptx', Buffer.alloc(18 * MEGABYTE));
-  await captureWhenVisible(app, /^[1-9]\d?%$/, 'deck-uploading');
+  await captureSceneWithText(app, /^[1-9]\d?%$/, 'deck-uploading');
 
   await clickButton(app, 'Back');
   await createListedDecks(presenter, 2);
   await expect(app.getByText('Lecture 2')).toBeVisible();
   await openImportScreen(app);
-  await captureWhenVisible(app, 'Your library is full', 'import-deck-limit');
+  await captureSceneWithText(app, 'Your library is full', 'import-deck-limit');
 });
 
 test('Deck detail', async ({ openApp }) => {
@@ -123,16 +118,16 @@ test('Deck detail', async ({ openApp }) => {
     video: { url: 'https://vimeo.com/1', title: 'How tides work', thumbnailUrl: null },
   });
   const app = await openApp(presenter, { route: { name: 'DeckDetail', params: { deckId } } });
-  await captureWhenVisible(app, 'Video', 'deck');
+  await captureSceneWithText(app, 'Video', 'deck');
 
   await clickButton(app, 'Add poll after slide');
-  await captureWhenVisible(app, 'After slide 2', 'deck-slide-picker');
+  await captureSceneWithText(app, 'After slide 2', 'deck-slide-picker');
   await clickButton(app, 'Close');
   await clickButton(app, 'More actions');
   await app.getByRole('button', { name: 'Permanent link' }).click();
-  await captureWhenVisible(app, 'Create link', 'permanent-link-none');
+  await captureSceneWithText(app, 'Create link', 'permanent-link-none');
   await clickButton(app, 'Create link');
-  await captureWhenVisible(app, 'Revoke link', 'permanent-link');
+  await captureSceneWithText(app, 'Revoke link', 'permanent-link');
   await clickButton(app, 'Close');
 
   await createPoll(presenter, deckId, { type: 'rating', question: 'How useful was this talk?' });
@@ -142,15 +137,16 @@ test('Deck detail', async ({ openApp }) => {
     sourceType: 'key',
     notices: ['animationsFlattened', 'lowResolutionSlides'],
   });
-  await captureWhenVisible(app, 'Animations and transitions', 'deck-notices');
+  await captureSceneWithText(app, 'Animations and transitions', 'deck-notices');
+  await updateDeck(deckId, { title: deck.title, notices: ['videoLinksDropped'] });
+  await captureSceneWithText(app, 'some video links were removed', 'deck-video-links-dropped');
   await updateDeck(deckId, {
-    title: deck.title,
     notices: [],
     pendingRevision: createPendingRevision({ status: 'failed', error: 'corrupt' }),
   });
-  await captureWhenVisible(app, 'Keep current slides', 'deck-replacement-failed');
+  await captureSceneWithText(app, 'Keep current slides', 'deck-replacement-failed');
   await clickButton(app, 'Show');
-  await captureWhenVisible(app, 'Not on a slide', 'deck-polls');
+  await captureSceneWithText(app, 'Not on a slide', 'deck-polls');
 });
 
 test('Deck detail during an import', async ({ openApp }) => {
@@ -162,7 +158,7 @@ test('Deck detail during an import', async ({ openApp }) => {
   await expect(app.getByTestId('slide-thumbnail')).toHaveCount(3);
   await captureScene(app, 'deck-processing');
   await markDeckFailed(deck, 'passwordProtected');
-  await captureWhenVisible(app, 'Save a copy without the password', 'deck-failed');
+  await captureSceneWithText(app, 'Save a copy without the password', 'deck-failed');
 });
 
 test('Slide editor', async ({ openApp }) => {
@@ -173,15 +169,19 @@ test('Slide editor', async ({ openApp }) => {
   const app = await openApp(presenter, {
     route: { name: 'SlideEditor', params: { deckId, slideIndex: 2 } },
   });
-  await captureWhenVisible(app, QUESTION, 'slide');
+  await captureSceneWithText(app, QUESTION, 'slide');
+
+  await clickButton(app, 'Attach a poll');
+  await captureSceneWithText(app, 'Move a poll to this slide', 'slide-attach-poll');
+  await clickButton(app, 'Close');
 
   const linkField = app.getByRole('textbox', { name: 'Video link' });
   await linkField.fill(`https://youtu.be/${PRIVATE_YOUTUBE_ID}`);
   await clickButton(app, 'Attach video');
-  await captureWhenVisible(app, 'Video not available', 'slide-video-unavailable');
+  await captureSceneWithText(app, 'Video not available', 'slide-video-unavailable');
   await linkField.fill(`${testStack.videoProviderUrl}${SAMPLE_VIDEO_PATH}`);
   await clickButton(app, 'Attach video');
-  await captureWhenVisible(app, 'Play video', 'slide-video');
+  await captureSceneWithText(app, 'Play video', 'slide-video');
 });
 
 test('Poll editor', async ({ openApp }) => {
@@ -189,7 +189,7 @@ test('Poll editor', async ({ openApp }) => {
   const pollSetId = await createPollSet(presenter);
   const app = await openApp(presenter, { route: { name: 'PollEditor', params: { pollSetId } } });
   await clickButton(app, 'Save poll');
-  await captureWhenVisible(app, 'Write your question.', 'poll-errors');
+  await captureSceneWithText(app, 'Write your question.', 'poll-errors');
   await fillPollEditor(app, { question: QUESTION, options: OPTIONS });
   await captureScene(app, 'poll');
 
@@ -207,14 +207,16 @@ test('Poll editor', async ({ openApp }) => {
 
   await cutNetwork(app);
   await clickButton(app, 'Save poll');
-  await captureWhenVisible(app, 'Not saved yet', 'poll-offline');
+  await captureSceneWithText(app, 'Not saved yet', 'poll-offline');
+  await clickButton(app, 'Back');
+  await captureSceneWithText(app, 'Discard your changes?', 'poll-discard');
 });
 
 test('Poll set', async ({ openApp }) => {
   const presenter = await createPresenter();
   const pollSetId = await createPollSet(presenter);
   const app = await openApp(presenter, { route: { name: 'PollSet', params: { pollSetId } } });
-  await captureWhenVisible(app, 'Ask your first question', 'poll-set-empty');
+  await captureSceneWithText(app, 'Ask your first question', 'poll-set-empty');
 
   await createPoll(presenter, pollSetId);
   await createPoll(presenter, pollSetId, { type: 'open', isWordCloud: true, question: LONG_TITLE });
@@ -224,5 +226,5 @@ test('Poll set', async ({ openApp }) => {
     quiz: { correctChoices: [0], timeLimitSeconds: 20 },
   });
   await createPoll(presenter, pollSetId, { type: 'rating', question: 'How was this sprint?' });
-  await captureWhenVisible(app, 'How was this sprint?', 'poll-set');
+  await captureSceneWithText(app, 'How was this sprint?', 'poll-set');
 });

@@ -1,11 +1,22 @@
 import { getRecordingUrl } from '@cuelight/domain/links';
 import { MAX_TITLE_LENGTH } from '@cuelight/domain/limits';
+import { MAX_RECORDING_DURATION_MS } from '@cuelight/domain/plans';
 import type { Page } from '@playwright/test';
-import { captureScene } from '../support/browser/captureScene';
+import { LIMIT_WARNING_MS } from '../../src/services/recording/RecordingController';
+import {
+  captureLoadingScene,
+  captureScene,
+  captureSceneWithText,
+} from '../support/browser/captureScene';
 import { expect, test } from '../support/browser/fixtures';
+import {
+  disableLongTimeouts,
+  launchAppWithStalledDocument,
+} from '../support/browser/loadingStates';
 import { cutNetwork, restoreNetwork } from '../support/browser/network';
+import { createId } from '../support/clients';
 import { createPoll, createPollSet } from '../support/polls';
-import { createPresenter } from '../support/presenters';
+import { createAccount, createPresenter } from '../support/presenters';
 import {
   DENIED_MICROPHONE,
   getRecordingClock,
@@ -36,19 +47,42 @@ function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
-async function captureWithText(page: Page, text: string | RegExp, sceneName: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScene(page, sceneName);
+/** Makes the recorder fail, which it reports as it does a call that takes the microphone. */
+async function interruptNextRecorder(page: Page) {
+  await page.evaluate(() => {
+    const OriginalRecorder = MediaRecorder;
+    window.MediaRecorder = class extends OriginalRecorder {
+      constructor(stream: MediaStream, options?: MediaRecorderOptions) {
+        super(stream, options);
+        window.MediaRecorder = OriginalRecorder;
+        this.addEventListener('dataavailable', () => this.dispatchEvent(new Event('error')));
+      }
+    };
+  });
+}
+
+async function exhaustStorageQuota(page: Page) {
+  await page.evaluate(() => {
+    navigator.storage.estimate = async () => ({ quota: 0, usage: 0 });
+  });
+}
+
+/** The preview's recorder measures its position with `performance.now`. */
+async function advanceRecorderClock(page: Page, durationMs: number) {
+  await page.evaluate((offsetMs) => {
+    const getTimeMs = performance.now.bind(performance);
+    performance.now = () => getTimeMs() + offsetMs;
+  }, durationMs);
 }
 
 test('refusals', async ({ openApp }) => {
   const freeTalk = await startTalk();
   const freeRemote = await openApp(freeTalk.presenter, { route: getRemoteRoute(freeTalk) });
   await pressButton(freeRemote, 'Start recording');
-  await captureWithText(freeRemote, 'Record with Pro', 'pro-required');
+  await captureSceneWithText(freeRemote, 'Record with Pro', 'pro-required');
 
   const list = await openApp(freeTalk.presenter, { route: getListRoute(freeTalk.deck.deckId) });
-  await captureWithText(list, 'No recordings yet', 'list-empty');
+  await captureSceneWithText(list, 'No recordings yet', 'list-empty');
 
   const talk = await startTalk({ plan: 'pro' });
   const remote = await openApp(talk.presenter, {
@@ -56,7 +90,7 @@ test('refusals', async ({ openApp }) => {
     ...DENIED_MICROPHONE,
   });
   await pressButton(remote, 'Start recording');
-  await captureWithText(remote, 'Microphone access is off', 'microphone-denied');
+  await captureSceneWithText(remote, 'Microphone access is off', 'microphone-denied');
 });
 
 test('recorder and upload', async ({ openApp }) => {
@@ -66,14 +100,14 @@ test('recorder and upload', async ({ openApp }) => {
   await waitForRecordedSeconds(page, 2);
   await captureScene(page, 'capturing');
   await getRecordingClock(page).click();
-  await captureWithText(page, 'Pause recording', 'sheet-capturing');
+  await captureSceneWithText(page, 'Pause recording', 'sheet-capturing');
 
   await page.reload();
   await pressButton(page, /Resume/);
-  await captureWithText(page, /^The app closed while recording/, 'recovered');
+  await captureSceneWithText(page, /^The app closed while recording/, 'recovered');
   await pressButton(page, 'Not now');
   await pressButton(page, /^Recording paused/);
-  await captureWithText(page, 'Stop and save', 'sheet-paused');
+  await captureSceneWithText(page, 'Stop and save', 'sheet-paused');
   await pressButton(page, 'Close');
 
   let uploadStatus: number | null = null;
@@ -82,28 +116,87 @@ test('recorder and upload', async ({ openApp }) => {
   );
   await endSessionOnRemote(page);
   await pressButton(page, /Uploading/);
-  await captureWithText(page, /^Keep the app open/, 'uploading');
+  await captureSceneWithText(page, /^Keep the app open/, 'uploading');
   await cutNetwork(page);
-  await captureWithText(page, /^Your audio is safe on this phone/, 'waiting-for-network');
+  await captureSceneWithText(page, /^Your audio is safe on this phone/, 'waiting-for-network');
   uploadStatus = 507;
   await restoreNetwork(page);
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible({ timeout: 90_000 });
   await captureScene(page, 'upload-failed');
 });
 
+test('an interrupted recorder, and a full phone', async ({ openApp }) => {
+  const talk = await startTalk({ plan: 'pro' });
+  const page = await openApp(talk.presenter, { route: getRemoteRoute(talk), ...MICROPHONE });
+  await interruptNextRecorder(await waitForRemote(page));
+  await pressButton(page, 'Start recording');
+  await captureSceneWithText(page, 'took the microphone', 'interrupted');
+
+  await exhaustStorageQuota(page);
+  await pressButton(page, 'Resume recording');
+  await captureSceneWithText(page, 'This phone is out of space', 'storage-full');
+});
+
+for (const { sceneName, elapsedMs, text } of [
+  {
+    sceneName: 'limit-near',
+    elapsedMs: MAX_RECORDING_DURATION_MS - LIMIT_WARNING_MS,
+    text: 'Recording stops in 5 minutes',
+  },
+  {
+    sceneName: 'limit-reached',
+    elapsedMs: MAX_RECORDING_DURATION_MS,
+    text: 'It reached the limit',
+  },
+]) {
+  test(sceneName, async ({ openApp }) => {
+    const talk = await startTalk({ plan: 'pro' });
+    const page = await openApp(talk.presenter, { route: getRemoteRoute(talk), ...MICROPHONE });
+    await startRecordingOnRemote(await waitForRemote(page));
+    await waitForRecordedSeconds(page, 1);
+    // The upload never completes, so the server renders no video of this length.
+    await page.route(/~audio~/, () => undefined);
+    await page.evaluate(disableLongTimeouts);
+    await advanceRecorderClock(page, elapsedMs);
+    await captureSceneWithText(page, text, sceneName);
+  });
+}
+
+test('a session that fails to end while recording', async ({ openApp }) => {
+  const talk = await startTalk({ plan: 'pro' });
+  const page = await openApp(talk.presenter, { route: getRemoteRoute(talk), ...MICROPHONE });
+  await startRecordingOnRemote(await waitForRemote(page));
+  await waitForRecordedSeconds(page, 1);
+  await cutNetwork(page);
+  await pressButton(page, 'End session');
+  await pressButton(page, 'End now');
+  await captureSceneWithText(page, 'The recording is paused and saved', 'paused-for-ending');
+});
+
+test('a recording that is loading', async ({ openWebPage }) => {
+  const recordingId = createId();
+  const page = await openWebPage('about:blank');
+  await launchAppWithStalledDocument(page, recordingId, {
+    account: await createAccount(),
+    route: getRecordingRoute(recordingId),
+  });
+  await expect(page.getByRole('heading', { name: 'Recording' })).toBeVisible();
+  await captureLoadingScene(page, 'loading');
+});
+
 test('render states', async ({ openApp }) => {
   const { presenter, session } = await startRecordableSession({ title: LONG_TITLE });
   const recordingId = await uploadRecording(presenter, session);
   const page = await openApp(presenter, { route: getRecordingRoute(recordingId) });
-  await captureWithText(page, 'On another phone', 'on-another-phone-long-title');
+  await captureSceneWithText(page, 'On another phone', 'on-another-phone-long-title');
 
   await setRecordingFields(recordingId, { status: 'rendering', isRenderClaimed: true });
-  await captureWithText(page, 'Making the video', 'rendering');
+  await captureSceneWithText(page, 'Making the video', 'rendering');
   await setRecordingFields(recordingId, { status: 'failed', error: 'renderFailed' });
-  await captureWithText(page, 'Couldn’t make the video', 'render-failed');
+  await captureSceneWithText(page, 'Couldn’t make the video', 'render-failed');
 
   const missingPage = await openApp(presenter, { route: getRecordingRoute('deleted') });
-  await captureWithText(missingPage, 'This recording is gone', 'missing');
+  await captureSceneWithText(missingPage, 'This recording is gone', 'missing');
 });
 
 test('a ready recording', async ({ openApp, openWebPage }) => {
@@ -116,22 +209,22 @@ test('a ready recording', async ({ openApp, openWebPage }) => {
   await uploadRecording(presenter, session);
 
   const page = await openApp(presenter, { route: getListRoute(deck.deckId) });
-  await captureWithText(page, /^Ready/, 'list');
+  await captureSceneWithText(page, /^Ready/, 'list');
   await pressButton(page, /Ready/);
-  await captureWithText(page, 'Only you can watch', 'ready-private');
+  await captureSceneWithText(page, 'Only you can watch', 'ready-private');
   const url = getRecordingUrl(testStack.webUrl, await shareRecording(presenter, id));
   await pressButton(page, /Slide 2$/);
   await pressButton(page, 'Pause');
-  await captureWithText(page, 'Stop sharing', 'ready-shared');
+  await captureSceneWithText(page, 'Stop sharing', 'ready-shared');
   await pressButton(page, 'Delete recording');
-  await captureWithText(page, 'Delete this recording?', 'delete');
+  await captureSceneWithText(page, 'Delete this recording?', 'delete');
 
   const offlinePage = await openApp(presenter, { route: getListRoute(deck.deckId) });
   await expect(offlinePage.getByRole('button', { name: /Ready/ })).toBeVisible();
   await cutNetwork(offlinePage);
-  await captureWithText(offlinePage, 'Offline', 'list-offline');
+  await captureSceneWithText(offlinePage, 'Offline', 'list-offline');
   await pressButton(offlinePage, /Ready/);
-  await captureWithText(offlinePage, /Go online to watch|No connection/, 'ready-offline');
+  await captureSceneWithText(offlinePage, /Go online to watch|No connection/, 'ready-offline');
 
   const viewer = await openWebPage(url);
   await expect(viewer.getByRole('heading', { name: 'Chapters' })).toBeVisible();

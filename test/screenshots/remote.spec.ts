@@ -6,13 +6,22 @@ import {
 import type { PollResults } from '@cuelight/domain/pollRuns';
 import type { Page } from '@playwright/test';
 import { getAdminFirestore } from '../../functions/src/core/firebaseAdmin';
-import { captureScene } from '../support/browser/captureScene';
+import {
+  captureLoadingScene,
+  captureScene,
+  captureSceneWithText,
+} from '../support/browser/captureScene';
 import { expect, test } from '../support/browser/fixtures';
-import { cutNetwork } from '../support/browser/network';
+import {
+  disableLongTimeouts,
+  launchAppWithStalledDocument,
+} from '../support/browser/loadingStates';
+import { cutNetwork, stallNetwork } from '../support/browser/network';
+import { createId } from '../support/clients';
 import { createReadyDeck } from '../support/decks';
 import { answerPoll, joinSession, reactToSlide, submitLead } from '../support/participants';
 import { createPoll, createPollSet } from '../support/polls';
-import { createPresenter } from '../support/presenters';
+import { createAccount, createPresenter } from '../support/presenters';
 import {
   chooseRemoteMenuAction,
   pressNextSlide,
@@ -54,11 +63,6 @@ async function storeParticipants({ sessionId }: StartedSession, count: number) {
   await batch.commit();
 }
 
-async function captureWithText(page: Page, text: string, sceneName: string) {
-  await expect(page.getByText(text).first()).toBeVisible();
-  await captureScene(page, sceneName);
-}
-
 async function captureSheet(page: Page, menuAction: string, sceneName: string) {
   await chooseRemoteMenuAction(page, menuAction);
   await expect(page.getByRole('heading', { name: menuAction })).toBeVisible();
@@ -84,11 +88,11 @@ test('a talk with a poll and questions', async ({ openApp }) => {
   ]);
   const page = await waitForRemote(await openApp(talk.presenter, { route: getRemoteRoute(talk) }));
   await page.getByText('After slide 9').click();
-  await captureWithText(page, 'Poll for this slide', 'poll-offer');
+  await captureSceneWithText(page, 'Poll for this slide', 'poll-offer');
 
   const runId = await openPoll(talk.presenter, talk, talk.polls[0].id);
   await storeResults(talk, runId, { counts: [38, 97, 45], responseCount: 180 });
-  await captureWithText(page, '97 (54%)', 'poll-open');
+  await captureSceneWithText(page, '97 (54%)', 'poll-open');
   await captureScene(page, 'landscape', 'appLandscape');
 
   await selectRemoteTab(page, 'Questions');
@@ -99,7 +103,7 @@ test('a talk with a poll and questions', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Top' }).click();
   await cutNetwork(page);
   await pressNextSlide(page);
-  await captureWithText(page, 'Reconnecting', 'offline');
+  await captureSceneWithText(page, 'Reconnecting', 'offline');
   await chooseRemoteMenuAction(page, 'Hide the slide on this phone');
   await captureScene(page, 'slide-collapsed');
 });
@@ -107,15 +111,15 @@ test('a talk with a poll and questions', async ({ openApp }) => {
 test('the sheets of the remote', async ({ openApp }) => {
   const talk = await startTalk({ pageCount: 24 });
   const page = await waitForRemote(await openApp(talk.presenter, { route: getRemoteRoute(talk) }));
-  await captureWithText(page, 'No polls yet', 'polls-empty');
+  await captureSceneWithText(page, 'No polls yet', 'polls-empty');
   await page.getByRole('button', { name: 'Speaker notes' }).click();
   await captureScene(page, 'notes');
 
   await page.getByRole('button', { name: 'Session menu' }).click();
-  await captureWithText(page, 'Blank the screen', 'menu');
+  await captureSceneWithText(page, 'Blank the screen', 'menu');
   await page.getByRole('button', { name: 'Blank the screen' }).click();
   await selectRemoteTab(page, 'Questions');
-  await captureWithText(page, 'screen is blank', 'blank-screen');
+  await captureSceneWithText(page, 'screen is blank', 'blank-screen');
 
   await captureSheet(page, 'Invite the audience', 'invite');
   await captureSheet(page, 'Go to slide', 'slide-picker');
@@ -123,9 +127,9 @@ test('the sheets of the remote', async ({ openApp }) => {
   await captureSheet(page, 'Session settings', 'settings');
 
   await page.getByRole('button', { name: 'End session' }).click();
-  await captureWithText(page, 'End this session?', 'end-confirmation');
+  await captureSceneWithText(page, 'End this session?', 'end-confirmation');
   await endSession(talk.presenter, talk);
-  await captureWithText(page, 'This session has ended', 'ended-elsewhere');
+  await captureSceneWithText(page, 'This session has ended', 'ended-elsewhere');
 });
 
 test('a full room with reactions and leads', async ({ openApp }) => {
@@ -145,9 +149,9 @@ test('a full room with reactions and leads', async ({ openApp }) => {
 
   await selectRemoteTab(page, 'Audience');
   await expect(page.getByText('Many are confused')).toBeVisible();
-  await captureWithText(page, 'Session full', 'audience-full');
+  await captureSceneWithText(page, 'Session full', 'audience-full');
   await page.getByRole('radio', { name: 'Leads' }).click();
-  await captureWithText(page, 'maya@example.com', 'leads');
+  await captureSceneWithText(page, 'maya@example.com', 'leads');
 });
 
 test('each kind of poll, without a deck', async ({ openApp }) => {
@@ -164,20 +168,24 @@ test('each kind of poll, without a deck', async ({ openApp }) => {
   ].map((poll) => poll.id);
   const session = await startSession(presenter, pollSetId);
   const page = await waitForRemote(await openApp(presenter, { route: getRemoteRoute(session) }));
-  await captureWithText(page, 'Up next', 'no-deck');
+  await captureSceneWithText(page, 'Up next', 'no-deck');
 
-  const participants = [await joinSession(session, 'Maya'), await joinSession(session, 'Jonas')];
+  const participants = [await joinSession(session, 'Maya'), await joinSession(session, 'משתתף')];
   const openRunId = await openPoll(presenter, session, openPollId);
   await answerPoll(participants[0], openRunId, 'Waiting two days for every code review');
   await answerPoll(participants[1], openRunId, 'Flaky tests');
-  await captureWithText(page, '2 of 2 answered', 'open-answers');
+  await captureSceneWithText(page, '2 of 2 answered', 'open-answers');
+  await page.getByRole('button', { name: 'All answers' }).click();
+  await expect(page.getByRole('dialog').getByText('Flaky tests')).toBeVisible();
+  await captureScene(page, 'all-answers');
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
 
   const quizRunId = await openPoll(presenter, session, quizPollId);
   await answerPoll(participants[0], quizRunId, [1]);
   await answerPoll(participants[1], quizRunId, [0]);
-  await captureWithText(page, '1 (50%)', 'quiz');
+  await captureSceneWithText(page, '1 (50%)', 'quiz');
   await page.getByRole('button', { name: 'Reveal answer' }).click();
-  await captureWithText(page, 'Leaderboard', 'quiz-revealed');
+  await captureSceneWithText(page, 'Leaderboard', 'quiz-revealed');
 
   const words = 'focused hectic 速い productive 🚀 calm مرهق rewarding messy fun long'.split(' ');
   await storeResults(session, await openPoll(presenter, session, cloudPollId), {
@@ -185,7 +193,7 @@ test('each kind of poll, without a deck', async ({ openApp }) => {
     recentAnswers: [{ id: 'newest', text: words[0] }],
     terms: words.map((text, index) => ({ text, count: Math.ceil(24 / (index + 1)) })),
   });
-  await captureWithText(page, 'hectic', 'word-cloud');
+  await captureSceneWithText(page, 'hectic', 'word-cloud');
 });
 
 test('starting a survey, its results and its card', async ({ openApp }) => {
@@ -208,28 +216,64 @@ test('starting a survey, its results and its card', async ({ openApp }) => {
 
   const survey = await startSession(presenter, pollSetId);
   await storeResults(survey, poll.id, { counts: [1, 2, 9, 21, 14], responseCount: 47 });
-  await captureWithText(page, '21 (45%)', 'survey');
+  await captureSceneWithText(page, '21 (45%)', 'survey');
 
-  await captureWithText(await openApp(presenter), 'You’re live', 'library-cards');
+  await captureSceneWithText(await openApp(presenter), 'You’re live', 'library-cards');
 });
 
-test('the remote in Spanish and German', async ({ openApp }) => {
-  const talk = await startTalk({
-    polls: [{ quiz: { correctChoices: [1], timeLimitSeconds: null } }],
+test('moderating a question', async ({ openApp }) => {
+  const talk = await startTalk();
+  await storeQuestions(talk, [
+    { text: LONG_QUESTION },
+    { text: 'איך מתמודדים עם שינויים במסד הנתונים?', authorName: 'משתתף', upvotes: 2 },
+  ]);
+  const page = await waitForRemote(await openApp(talk.presenter, { route: getRemoteRoute(talk) }));
+  await selectRemoteTab(page, 'Questions');
+  await page.getByText(LONG_QUESTION).click();
+  await captureSceneWithText(page, 'Copy question', 'question-actions');
+  await page.getByRole('button', { name: 'Block author' }).click();
+  await captureSceneWithText(page, 'Block this person?', 'block-confirmation');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await page.evaluate(disableLongTimeouts);
+  await page.getByRole('button', { name: `Hide: ${LONG_QUESTION}` }).click();
+  await captureSceneWithText(page, 'Question hidden', 'question-hidden-toast');
+});
+
+test('writing a poll on stage, and the last slide', async ({ openApp }) => {
+  const talk = await startTalk();
+  await showSlide(talk.presenter, talk, 2);
+  const page = await waitForRemote(await openApp(talk.presenter, { route: getRemoteRoute(talk) }));
+  await captureSceneWithText(page, 'End of deck', 'last-slide');
+  await page.getByRole('button', { name: 'New poll' }).click();
+  await captureSceneWithText(page, 'Save poll', 'poll-editor');
+});
+
+test('a session that is loading', async ({ openWebPage }) => {
+  const sessionId = createId();
+  const page = await openWebPage('about:blank');
+  await launchAppWithStalledDocument(page, sessionId, {
+    account: await createAccount(),
+    route: getRemoteRoute({ sessionId, code: '' }),
   });
-  await storeQuestions(talk, [{ text: 'How do you handle database changes?' }]);
-  await openPoll(talk.presenter, talk, talk.polls[0].id);
-  for (const locale of ['es-ES', 'de-DE']) {
-    const page = await openApp(talk.presenter, { route: getRemoteRoute(talk), locale });
-    await captureWithText(page, 'Every week', `polls-${locale}`);
-    await page.getByRole('tab').nth(1).click();
-    await captureScene(page, `questions-${locale}`);
-  }
+  await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+  await captureLoadingScene(page, 'loading');
+});
+
+test('a session whose slides and polls are loading', async ({ openApp }) => {
+  const talk = await startTalk();
+  const page = await openApp(talk.presenter);
+  const resumeButton = page.getByRole('button', { name: /^Resume/ });
+  await expect(resumeButton).toBeVisible();
+  await page.evaluate(disableLongTimeouts);
+  await stallNetwork(page);
+  await resumeButton.click();
+  await captureLoadingScene(page, 'content-loading');
 });
 
 test('a session that cannot be loaded', async ({ openApp }) => {
   const route = getRemoteRoute({ sessionId: 'missing', code: '' });
-  await captureWithText(
+  await captureSceneWithText(
     await openApp(await createPresenter(), { route }),
     'Couldn’t load',
     'error',

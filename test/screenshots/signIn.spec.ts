@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getAdminAuth } from '../../functions/src/core/firebaseAdmin';
-import { captureScene } from '../support/browser/captureScene';
-import { expect, test } from '../support/browser/fixtures';
+import { captureScene, captureSceneWithText } from '../support/browser/captureScene';
+import { test } from '../support/browser/fixtures';
 import { cutNetwork } from '../support/browser/network';
 import { waitForSignInMail } from '../support/mail';
 import { createAccount, createEmailAddress } from '../support/presenters';
@@ -13,47 +13,42 @@ function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
-async function captureWhenShown(page: Page, text: string, sceneName: string) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScene(page, sceneName);
-}
-
 test('introduction and sign-up', async ({ openApp }) => {
   const app = await openApp();
-  await captureWhenShown(app, 'Your phone is the remote', 'introduction-remote');
+  await captureSceneWithText(app, 'Your phone is the remote', 'introduction-remote');
   await pressButton(app, 'Next');
-  await captureWhenShown(app, 'Hear from the whole room', 'introduction-polls');
+  await captureSceneWithText(app, 'Hear from the whole room', 'introduction-polls');
   await pressButton(app, 'Next');
-  await captureWhenShown(app, 'Take it all home', 'introduction-summary');
+  await captureSceneWithText(app, 'Take it all home', 'introduction-summary');
   await pressButton(app, 'Get started');
-  await captureWhenShown(app, 'Create your account', 'sign-up');
+  await captureSceneWithText(app, 'Create your account', 'sign-up');
   await pressButton(app, 'Create account');
-  await captureWhenShown(app, 'Use at least', 'sign-up-invalid');
+  await captureSceneWithText(app, 'Use at least', 'sign-up-invalid');
 });
 
 test('sign-in and password reset', async ({ openApp }) => {
   const app = await openApp();
   await pressButton(app, 'Skip');
-  await captureWhenShown(app, 'Forgot password?', 'sign-in');
+  await captureSceneWithText(app, 'Forgot password?', 'sign-in');
   await getField(app, 'E-mail').fill('you@example.com');
   await getField(app, 'Password').fill('wrong-password');
   await pressButton(app, 'Sign in');
-  await captureWhenShown(app, 'don’t match', 'sign-in-wrong-password');
+  await captureSceneWithText(app, 'don’t match', 'sign-in-wrong-password');
   await pressButton(app, 'Forgot password?');
-  await captureWhenShown(app, 'Reset your password', 'reset-password');
+  await captureSceneWithText(app, 'Reset your password', 'reset-password');
   await pressButton(app, 'Send reset link');
-  await captureWhenShown(app, 'is on its way', 'reset-password-sent');
+  await captureSceneWithText(app, 'is on its way', 'reset-password-sent');
   await pressButton(app, 'Back to sign in');
   await cutNetwork(app);
   await pressButton(app, 'Sign in');
-  await captureWhenShown(app, 'Check your connection', 'sign-in-offline');
+  await captureSceneWithText(app, 'Check your connection', 'sign-in-offline');
 });
 
 test('sign-in in German', async ({ openApp }) => {
   const app = await openApp(undefined, { locale: 'de-DE' });
-  await captureWhenShown(app, 'Überspringen', 'introduction-german');
+  await captureSceneWithText(app, 'Überspringen', 'introduction-german');
   await pressButton(app, 'Überspringen');
-  await captureWhenShown(app, 'Passwort vergessen?', 'sign-in-german');
+  await captureSceneWithText(app, 'Passwort vergessen?', 'sign-in-german');
 });
 
 test('sign-in link', async ({ openApp, openWebPage }) => {
@@ -64,10 +59,10 @@ test('sign-in link', async ({ openApp, openWebPage }) => {
   await pressButton(app, 'Skip');
   await getField(app, 'E-mail').fill(email);
   await pressButton(app, 'E-mail me a sign-in link');
-  await captureWhenShown(app, 'Check your e-mail', 'code');
+  await captureSceneWithText(app, 'Check your e-mail', 'code');
   await getField(app, 'Code').fill('2222 2222');
   await pressButton(app, 'Sign in');
-  await captureWhenShown(app, 'wrong or has expired', 'code-wrong');
+  await captureSceneWithText(app, 'wrong or has expired', 'code-wrong');
 
   const { url, code, html } = await waitForSignInMail(email);
   await captureScene(await openWebPage(url), 'landing-page', 'web');
@@ -78,7 +73,7 @@ test('sign-in link', async ({ openApp, openWebPage }) => {
 
   await getField(app, 'Code').fill(code);
   await pressButton(app, 'Sign in');
-  await captureWhenShown(app, 'Choose a new password', 'new-password');
+  await captureSceneWithText(app, 'Choose a new password', 'new-password');
 });
 
 test('account that cannot be opened', async ({ openApp }) => {
@@ -89,5 +84,5 @@ test('account that cannot be opened', async ({ openApp }) => {
   await getField(app, 'E-mail').fill(createEmailAddress());
   await getField(app, 'Password').fill('a-long-password');
   await pressButton(app, 'Create account');
-  await captureWhenShown(app, 'Couldn’t open your account', 'profile-failed');
+  await captureSceneWithText(app, 'Couldn’t open your account', 'profile-failed');
 });

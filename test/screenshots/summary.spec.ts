@@ -3,11 +3,12 @@ import { EMPTY_REACTION_COUNTS } from '@cuelight/domain/reactions';
 import { Timestamp } from 'firebase-admin/firestore';
 import { getAdminFirestore } from '../../functions/src/core/firebaseAdmin';
 import { getSessionCollection } from '../../functions/src/sessions/sessionLookup';
-import { captureScene } from '../support/browser/captureScene';
+import { captureLoadingScene, captureScene } from '../support/browser/captureScene';
 import { expect, test } from '../support/browser/fixtures';
-import { cutNetwork } from '../support/browser/network';
+import { cutNetwork, stallNetwork } from '../support/browser/network';
 import { createEndedTalk, getSummaryRoute, storeLeads } from '../support/endedTalks';
 import { createPollSet } from '../support/polls';
+import { createAccount } from '../support/presenters';
 import { endSession, startSession } from '../support/sessions';
 import { startTalk } from '../support/talks';
 
@@ -88,6 +89,10 @@ test('a talk with an audience', async ({ openApp }) => {
     await expect(page.getByRole('dialog')).toHaveCount(0);
   }
 
+  await pressButton(page, 'Leads: 1');
+  await captureAt(page, 'sam@example.com', 'session-leads');
+  await pressButton(page, 'Back');
+
   await startSession(talk.presenter, await createPollSet(talk.presenter));
   await storeLeads(talk.presenter, [
     { phone: '+442079460000' },
@@ -122,4 +127,32 @@ test('empty and offline states', async ({ openApp }) => {
   await cutNetwork(page);
   await selectTab(page, 'Sessions');
   await captureAt(page, /No connection|Offline/, 'sessions-offline');
+});
+
+test('an account without sessions', async ({ openApp }) => {
+  const page = await openApp(await createAccount());
+  await selectTab(page, 'Sessions');
+  await captureAt(page, 'No sessions yet', 'sessions-empty');
+});
+
+test('loading and failed states', async ({ openApp }) => {
+  const talk = await startTalk();
+  await endSession(talk.presenter, talk);
+  const page = await openApp(talk.presenter);
+  await selectTab(page, 'Sessions');
+  const sessionRow = page.getByTestId('sessions-screen').getByText(talk.deck.title);
+  await expect(sessionRow).toBeVisible();
+
+  const resumeNetwork = await stallNetwork(page);
+  await selectTab(page, 'Leads');
+  await captureLoadingScene(page, 'leads-loading');
+  await selectTab(page, 'Sessions');
+  await sessionRow.click();
+  await expect(page.getByTestId('summary-screen')).toBeVisible();
+  await captureLoadingScene(page, 'summary-loading');
+
+  await cutNetwork(page);
+  resumeNetwork();
+  await expect(page.getByTestId('summary-screen').getByText('No connection')).toBeVisible();
+  await captureScene(page, 'summary-offline');
 });

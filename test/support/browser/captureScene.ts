@@ -8,6 +8,7 @@ import { listAxeViolations } from './accessibility';
 const VIEWPORTS = {
   app: { small: { width: 320, height: 568 }, large: { width: 430, height: 932 } },
   appLandscape: { small: { width: 568, height: 320 }, large: { width: 932, height: 430 } },
+  tablet: { small: { width: 744, height: 1133 }, large: { width: 1180, height: 820 } },
   web: { small: { width: 320, height: 568 }, large: { width: 1280, height: 800 } },
   projector: { small: { width: 1024, height: 768 }, large: { width: 1920, height: 1080 } },
 };
@@ -39,7 +40,7 @@ async function takeSettledScreenshot(page: Page): Promise<Buffer> {
 async function writeContactSheet(images: Buffer[], kind: SceneKind, sheetPath: string) {
   const { small, large } = VIEWPORTS[kind];
   const themeWidth = small.width + large.width + 2 * SHEET_GAP;
-  const themeHeight = large.height + SHEET_GAP;
+  const themeHeight = Math.max(small.height, large.height) + SHEET_GAP;
   const darkOffset = kind === 'app' ? { left: themeWidth, top: 0 } : { left: 0, top: themeHeight };
 
   const tiles = images.map(async (image, index) => {
@@ -90,4 +91,21 @@ export async function captureScene(page: Page, sceneName: string, kind: SceneKin
   if (originalViewport) {
     await page.setViewportSize(originalViewport);
   }
+}
+
+/** Captures a scene of the phone app once `text` is visible. */
+export async function captureSceneWithText(
+  page: Page,
+  text: string | RegExp,
+  sceneName: string,
+  kind: SceneKind = 'app',
+) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScene(page, sceneName, kind);
+}
+
+/** Captures a scene of the phone app once a skeleton is visible. */
+export async function captureLoadingScene(page: Page, sceneName: string) {
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible();
+  await captureScene(page, sceneName);
 }
