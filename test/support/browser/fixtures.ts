@@ -1,9 +1,14 @@
-import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import {
+  test as baseTest,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
 import { getPreviewLaunchUrl, type LaunchOptions } from '../../../dev/preview/launchOptions';
 import { closeClients } from '../clients';
 import type { Account } from '../presenters';
 import { testStack } from '../testStack';
-import { trackListenChannels } from './listenChannels';
 
 export { expect };
 
@@ -22,13 +27,12 @@ export interface Fixtures {
 
 export const test = baseTest.extend<Fixtures>({
   openWebPage: async ({ browser }, provide) => {
-    const closeCallbacks: (() => Promise<void>)[] = [];
+    const contexts: BrowserContext[] = [];
     const pageErrors: string[] = [];
 
     await provide(async (url, options) => {
       const context = await browser.newContext(options);
-      const endListenChannels = trackListenChannels(context);
-      closeCallbacks.push(() => context.close().then(endListenChannels));
+      contexts.push(context);
       context.on('weberror', (webError) => pageErrors.push(String(webError.error().stack)));
       context.on('console', (message) => {
         if (message.text().includes('Content Security Policy')) {
@@ -40,7 +44,7 @@ export const test = baseTest.extend<Fixtures>({
       return page;
     });
 
-    await Promise.all(closeCallbacks.map((closeContext) => closeContext()));
+    await Promise.all(contexts.map((context) => context.close()));
     expect(pageErrors, 'uncaught errors and content security policy violations').toEqual([]);
   },
 
