@@ -1,79 +1,35 @@
-// `npm test -- [unit] [emulator] [screen] [browser]`: runs the suites, each on a stack of its own.
-import { availableParallelism } from 'node:os';
+// `npm test -- [unit] [emulator] [screen] [browser]`: runs the suites on new test stacks.
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
 import { findChromium } from '../dev/stack/prerequisites';
-import { runSupervised } from '../dev/stack/Supervisor';
-import { runCommand } from './runCommand';
+import { runSupervised, type Supervisor } from '../dev/stack/Supervisor';
+import { selectGroups, type TestGroup, type TestRunResult } from './testGroups';
 
-// Tests often wait for the emulators, so one worker more than cores pays off, up to four.
-const WORKER_COUNT = Math.min(availableParallelism() + 1, 4);
-
-// The Firestore emulator keeps the listeners of closed pages and evaluates them on every write.
-// After about 80 browser tests it is slow enough to fail some, so each shard gets a new stack.
-const BROWSER_SHARDS = ['1/3', '2/3', '3/3'];
-
-function createStackRun(name: string, ...commandLine: string[]) {
-  const args = ['--import', 'tsx', 'scripts/runOnTestStack.ts', ...commandLine];
-  return { name, command: process.execPath, args };
+async function runGroup(group: TestGroup, supervisor: Supervisor) {
+  const child = fork(path.join(__dirname, 'runTestGroup.ts'), [JSON.stringify(group)]);
+  const results: TestRunResult[] = [];
+  child.on('message', (result: TestRunResult) => results.push(result));
+  const closed = once(child, 'close');
+  supervisor.onStop(() => child.kill('SIGINT') && closed);
+  const [exitCode] = await closed;
+  return { results, hasPassed: exitCode === 0 && results.length === group.runs.length };
 }
 
-const RUNS = [
-  {
-    name: 'unit',
-    command: 'vitest',
-    args: ['run', '--project=unit', `--maxWorkers=${Math.floor(WORKER_COUNT / 2)}`],
-  },
-  createStackRun('emulator', 'vitest', 'run', '--project=emulator', `--maxWorkers=${WORKER_COUNT}`),
-  createStackRun('screen', 'jest', `--maxWorkers=${WORKER_COUNT}`),
-  ...BROWSER_SHARDS.map((shard) =>
-    createStackRun(
-      'browser',
-      'playwright',
-      'test',
-      '--project=e2e',
-      `--shard=${shard}`,
-      `--workers=${WORKER_COUNT}`,
-    ),
-  ),
-];
-
-function selectRuns(requestedNames: string[]) {
-  const suiteNames = [...new Set(RUNS.map(({ name }) => name))];
-  const unknownName = requestedNames.find((name) => !suiteNames.includes(name));
-  if (unknownName !== undefined) {
-    throw new Error(`Unknown suite "${unknownName}". Expected ${suiteNames.join(', ')}.`);
-  }
-  return RUNS.filter(({ name }) => requestedNames.length === 0 || requestedNames.includes(name));
-}
-
-async function runInSequence(runs: typeof RUNS, signal: AbortSignal) {
-  const results = [];
-  for (const { name, command, args } of runs) {
-    const startMs = performance.now();
-    const hasPassed = await runCommand(command, args, signal);
-    results.push({ name, hasPassed, seconds: Math.round((performance.now() - startMs) / 1000) });
-  }
-  return results;
-}
-
-void runSupervised(async ({ signal }) => {
-  const runs = selectRuns(process.argv.slice(2));
-  if (runs.some(({ name }) => name === 'browser')) {
+void runSupervised(async (supervisor) => {
+  const groups = selectGroups(process.argv.slice(2));
+  if (groups.some(({ runs }) => runs.some(({ suite }) => suite === 'browser'))) {
     // Fails now rather than after the other suites.
     findChromium();
   }
 
-  // The unit suite needs no stack, so it uses the CPU time that the others spend waiting for theirs.
-  const unitRuns = runs.filter(({ name }) => name === 'unit');
-  const stackRuns = runs.filter(({ name }) => name !== 'unit');
-  const resultLists = await Promise.all([
-    runInSequence(unitRuns, signal),
-    runInSequence(stackRuns, signal),
-  ]);
-  const results = resultLists.flat();
+  const outcomes = await Promise.all(groups.map((group) => runGroup(group, supervisor)));
 
   console.log();
-  for (const { name, hasPassed, seconds } of results) {
-    console.log(`${name.padEnd(9)}${hasPassed ? 'passed' : 'FAILED'} in ${seconds} s`);
+  for (const { suite, hasPassed, seconds } of outcomes.flatMap(({ results }) => results)) {
+    console.log(`${suite.padEnd(9)}${hasPassed ? 'passed' : 'FAILED'} in ${seconds} s`);
   }
-  process.exitCode = results.every(({ hasPassed }) => hasPassed) ? 0 : 1;
+  const hasPassed = outcomes.every((outcome) => outcome.hasPassed);
+  console.log(hasPassed ? 'All tests passed.' : 'The test run FAILED.');
+  process.exitCode = hasPassed ? 0 : 1;
 });

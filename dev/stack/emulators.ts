@@ -76,7 +76,7 @@ function getCliEnvironment(stack: LocalStack, temporaryDirectory: string): NodeJ
     // Each concurrent call of a function takes a worker process of about 120 MB.
     FUNCTIONS_EMULATOR_PARALLEL: process.env.FUNCTIONS_EMULATOR_PARALLEL ?? '6',
     JAVA_TOOL_OPTIONS:
-      process.env.JAVA_TOOL_OPTIONS ?? '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
+      process.env.JAVA_TOOL_OPTIONS ?? '-Xms1g -Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
   };
 }
 
