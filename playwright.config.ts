@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/stack/prerequisites';
+import { EMULATOR_RETRY_COUNT } from './test/support/emulatorRetryCount';
 import { testStack } from './test/support/testStack';
 
 export default defineConfig({
@@ -17,6 +18,7 @@ export default defineConfig({
   reporter: 'list',
   forbidOnly: true,
   fullyParallel: true,
+  retries: EMULATOR_RETRY_COUNT,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {

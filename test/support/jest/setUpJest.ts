@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { AccessibilityInfo, NativeModules } from 'react-native';
 import { closeClients } from '../clients';
+import { deleteAdminApps } from '../deleteAdminApps';
+import { EMULATOR_RETRY_COUNT } from '../emulatorRetryCount';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest'),
@@ -37,6 +39,7 @@ console.warn = (...args: unknown[]) => {
 };
 
 configure({ asyncUtilTimeout: 30_000 });
+jest.retryTimes(EMULATOR_RETRY_COUNT, { logErrorsBeforeRetry: true });
 
 beforeAll(() => {
   // The emulators push snapshots at any time, so React must not expect every update inside act().
@@ -49,3 +52,5 @@ afterEach(async () => {
   await closeClients();
   await AsyncStorage.clear();
 });
+
+afterAll(deleteAdminApps);
