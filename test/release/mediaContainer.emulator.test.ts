@@ -2,7 +2,7 @@ import { getUserPath } from '@cuelight/domain/firestorePaths';
 import { getAudioSegmentPath } from '@cuelight/domain/mediaPaths';
 import { getRecordingPath } from '@cuelight/domain/recordings';
 import { Timestamp } from 'firebase-admin/firestore';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 import { getAdminFirestore } from '../../functions/src/core/firebaseAdmin';
 import { getJobCollection } from '../../functions/src/decks/conversionJobs';
 import { finishDeckUpload } from '../../functions/src/decks/importDeck';
@@ -22,7 +22,7 @@ import { testStack } from '../support/testStack';
 
 // The emulator fires no trigger in another project, so only the bundle can do the work.
 const PROJECT_ID = 'demo-media-container';
-process.env.GCLOUD_PROJECT = PROJECT_ID;
+vi.stubEnv('GCLOUD_PROJECT', PROJECT_ID);
 
 const mediaPackage = buildFunctionsPackage('media');
 afterAll(async () => (await mediaPackage).remove());

@@ -7,7 +7,7 @@ import {
   getMediaFileUrl,
   getSlideImageUrl,
 } from '@cuelight/domain/mediaPaths';
-import { expect, it, vi } from 'vitest';
+import { afterEach, expect, it, vi } from 'vitest';
 import {
   FULL_DISK_ENVIRONMENT,
   TEST_MEDIA_SECRET,
@@ -27,6 +27,8 @@ import { createDownloadToken } from './mediaTokens';
 
 const PATH = 'owner/recordings/recording/video.mp4';
 const CONTENT = Buffer.from('content');
+
+afterEach(() => void vi.unstubAllEnvs());
 
 async function connectToNewServer(environment?: Record<string, string>) {
   const server = await startTestMediaServer(environment);

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
-import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   DOMAIN_RESTRICTED_VIMEO_ID,
   FAILING_YOUTUBE_ID,
@@ -29,6 +29,8 @@ beforeEach(async () => {
   vi.stubEnv('VIDEO_TRUSTED_ORIGINS', providerUrl);
   return () => provider.close().closeAllConnections();
 });
+
+afterEach(() => void vi.unstubAllEnvs());
 
 async function startUntrustedServer(listener?: RequestListener) {
   const server = createServer(listener);
