@@ -4,7 +4,7 @@ import {
   createPairingCodeOperation,
   pairProjectorOperation,
 } from '@cuelight/domain/operations/projector';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { waitUntil } from '../../../dev/waitUntil';
@@ -40,6 +40,18 @@ describe('on a tablet in landscape', () => {
 
     expect(await screen.findByText(talk.deck.slides[0].speakerNotes)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Speaker notes' })).toBeNull();
+  });
+
+  it('gives the notes panel back to the polls after a rotation from portrait', async () => {
+    const talk = await startTalk();
+    const landscapeWindow = Dimensions.get('window');
+    Dimensions.set({ window: { ...landscapeWindow, width: 820, height: 1180 } });
+    await renderRemote(talk);
+    await pressControl('Speaker notes');
+
+    await act(async () => Dimensions.set({ window: landscapeWindow }));
+
+    expect(await screen.findByRole('tab', { name: /^Polls/, selected: true })).toBeOnTheScreen();
   });
 });
 

@@ -52,7 +52,7 @@ export function Remote({ remote, session, position, isReconnecting, onEndPress }
 
   const toggleNotesPanel = () => setPanel(panel === 'notes' ? 'polls' : 'notes');
 
-  const renderSlides = ({ stageWidth, hasRoomForNotes }: OverviewLayout) => (
+  const renderSlides = ({ stageWidth, showsFullNotes }: OverviewLayout) => (
     <>
       {!isStageCollapsed && (
         <SlideStage
@@ -70,9 +70,9 @@ export function Remote({ remote, session, position, isReconnecting, onEndPress }
         slideIndex={slideIndex}
         areNotesExpanded={panel === 'notes'}
         onNextSlidePress={() => setSheet('slides')}
-        onNotesPress={hasRoomForNotes ? undefined : toggleNotesPanel}
+        onNotesPress={showsFullNotes ? undefined : toggleNotesPanel}
       />
-      {hasRoomForNotes && <SpeakerNotes key={slideIndex} text={speakerNotes} isInset={false} />}
+      {showsFullNotes && <SpeakerNotes key={slideIndex} text={speakerNotes} isInset={false} />}
     </>
   );
 
@@ -95,18 +95,18 @@ export function Remote({ remote, session, position, isReconnecting, onEndPress }
           />
         }
         renderOverview={hasSlides ? renderSlides : () => <SessionHeading session={session} />}
-        panels={
+        renderPanels={({ showsFullNotes }) => (
           <RemotePanels
             session={session}
             slideIndex={hasSlides ? slideIndex : null}
             speakerNotes={speakerNotes}
             pollControls={pollControls}
             isReconnecting={isReconnecting}
-            panel={panel}
+            panel={showsFullNotes && panel === 'notes' ? 'polls' : panel}
             onPanelChange={setPanel}
             onMenuPress={() => setSheet('menu')}
           />
-        }
+        )}
         footer={
           hasSlides && (
             <SlideButtons slideIndex={slideIndex} pageCount={session.pageCount} onMove={moveBy} />

@@ -17,7 +17,7 @@ const MIN_NOTES_HEIGHT = 120;
 export interface OverviewLayout {
   stageWidth: number;
   /** True on a tablet in landscape, where the column continues below the slide. */
-  hasRoomForNotes: boolean;
+  showsFullNotes: boolean;
 }
 
 interface RemoteLayoutProps {
@@ -25,16 +25,16 @@ interface RemoteLayoutProps {
   banners: ReactNode;
   /** The slides, or the title of a session without any. */
   renderOverview: (layout: OverviewLayout) => ReactNode;
-  panels: ReactNode;
+  renderPanels: (layout: OverviewLayout) => ReactNode;
   footer: ReactNode;
 }
 
-/** Only `panels` gives way to a banner, so `footer` stays where the thumb expects it. */
+/** Only the panels give way to a banner, so `footer` stays where the thumb expects it. */
 export function RemoteLayout({
   header,
   banners,
   renderOverview,
-  panels,
+  renderPanels,
   footer,
 }: RemoteLayoutProps) {
   const window = useWindowDimensions();
@@ -51,8 +51,9 @@ export function RemoteLayout({
     MIN_STAGE_WIDTH,
     Math.min(columnWidth - 2 * space.lg, freeHeight * STAGE_ASPECT_RATIO),
   );
-  const hasRoomForNotes =
+  const showsFullNotes =
     isLandscape && freeHeight - stageWidth / STAGE_ASPECT_RATIO >= MIN_NOTES_HEIGHT;
+  const layout = { stageWidth, showsFullNotes };
 
   // Both orientations have one tree, so a rotation keeps the state of every part.
   return (
@@ -60,11 +61,9 @@ export function RemoteLayout({
       {header}
       {banners}
       <View style={[styles.fill, isLandscape && styles.columns]}>
-        <View style={[styles.overview, { width: columnWidth }]}>
-          {renderOverview({ stageWidth, hasRoomForNotes })}
-        </View>
+        <View style={[styles.overview, { width: columnWidth }]}>{renderOverview(layout)}</View>
         <View style={styles.fill}>
-          <View style={styles.fill}>{panels}</View>
+          <View style={styles.fill}>{renderPanels(layout)}</View>
           {footer}
         </View>
       </View>

@@ -48,7 +48,7 @@ export function RemotePanels({
 }: RemotePanelsProps) {
   const { t } = useTranslation('remote');
   const styles = useThemedStyles(createStyles);
-  const hasRoomForBadges = useWindowDimensions().width >= MIN_WIDTH_FOR_TWO_BADGES;
+  const hasWidthForBadges = useWindowDimensions().width >= MIN_WIDTH_FOR_TWO_BADGES;
   const isSurvey = session.mode === 'survey';
   const questions = useSessionQuestions(session.id);
   const polls = usePolls(session.pollSetId);
@@ -69,7 +69,7 @@ export function RemotePanels({
               {
                 value: 'polls',
                 label: t('tabs.polls'),
-                badgeCount: shownRun && panel !== 'polls' && hasRoomForBadges ? 1 : 0,
+                badgeCount: shownRun && panel !== 'polls' && hasWidthForBadges ? 1 : 0,
               },
               {
                 value: 'questions',
