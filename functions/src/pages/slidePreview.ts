@@ -43,6 +43,7 @@ async function sendPreviewImage(response: Response, image: Buffer | null): Promi
 
 /** Serves the `og:image` of a slide link as JPEG, because LinkedIn does not show WebP. */
 export const slidePreview = onRequest(
-  { invoker: 'public', memory: '512MiB', concurrency: 8 },
+  // The request limit is per instance, so `maxInstances` bounds the load on the media server.
+  { invoker: 'public', memory: '512MiB', concurrency: 8, maxInstances: 2 },
   createPageHandler({ loadData: loadPreviewImage, sendData: sendPreviewImage }, PREVIEW_LIMITS),
 );
