@@ -8,6 +8,8 @@
   --figures-color: var(--color-muted-text);
   display: grid;
   grid-template-columns: 1fr auto;
+  /* For browsers without `last baseline`. */
+  align-items: end;
   align-items: last baseline;
   gap: 0.4em 0.8em;
 }
