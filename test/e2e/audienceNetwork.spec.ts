@@ -140,7 +140,9 @@ test('says so when an answer arrives after its poll has left the screen', async 
   await talk.presenter.call(dismissPollOperation, run);
   await restoreNetwork(page);
 
-  await expect(page.getByText(/Ready\?.*closed before your answer arrived/)).toBeVisible();
+  await expect(
+    page.getByText('“\u2068Ready?\u2069” closed before your answer arrived.'),
+  ).toBeVisible();
   expect(await getRunCounts(run)).toEqual([0, 0, 0]);
 });
 
@@ -153,7 +155,9 @@ test('says so when the session ends before a question arrives', async ({ openWeb
   await endSession(talk.presenter, talk);
   await restoreNetwork(page);
 
-  await expect(page.getByText(/One more\?.*wasn’t confirmed in time/)).toBeVisible();
+  await expect(
+    page.getByText('Your question “\u2068One more?\u2069” wasn’t confirmed in time.'),
+  ).toBeVisible();
 });
 
 test('rejoins by itself to answer after presence has expired', async ({ openWebPage }) => {

@@ -8,7 +8,7 @@ import {
   sendTextAnswer,
 } from '../support/audiencePage';
 import { getRunCounts, openNewPoll, startSurvey, startTalk } from '../support/audienceSessions';
-import { expectNoAxeViolations } from '../support/browser/accessibility';
+import { expectNoAxeViolations, getAnnouncement } from '../support/browser/accessibility';
 import { expect, test } from '../support/browser/fixtures';
 import { storeResponses } from '../support/liveServer';
 import { answerPoll, joinSession } from '../support/participants';
@@ -32,6 +32,16 @@ test('offers no second vote after a reload, and the next poll works', async ({ o
   await sendChoices(page, 'False');
 
   await expect(getResultBar(page, 'False')).toContainText('1 (100%)');
+});
+
+test('announces a new poll to screen readers', async ({ openWebPage }) => {
+  const talk = await startTalk({ pageCount: 0 });
+  const page = await openWebPage(talk.joinPath);
+  await expect(page.getByRole('tab', { name: 'Poll' })).toBeVisible();
+
+  await openNewPoll(talk, { question: 'Tabs or spaces?' });
+
+  await expect(getAnnouncement(page, 'New poll: Tabs or spaces?')).toBeAttached();
 });
 
 test('answers a named poll with several choices from the keyboard alone', async ({
@@ -138,7 +148,7 @@ test('reveals a wrong quiz answer with the correct one and the leaderboard', asy
 
   await talk.presenter.call(revealQuizOperation, run);
 
-  await expect(page.getByText(/Correct answer:.*Every day/)).toBeVisible();
+  await expect(page.getByText('Correct answer: \u2068Every day\u2069')).toBeVisible();
   const leaderboard = page.getByRole('list', { name: 'Leaderboard' });
   await expect(leaderboard.getByRole('listitem')).toHaveText([
     /Team Heron/,

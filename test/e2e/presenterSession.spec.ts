@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getResultBar, getSlideImage } from '../support/audiencePage';
 import { startSurvey } from '../support/audienceSessions';
-import { expectNoAxeViolations } from '../support/browser/accessibility';
+import { expectNoAxeViolations, getAnnouncement } from '../support/browser/accessibility';
 import { expect, LAPTOP, test } from '../support/browser/fixtures';
 import { cutNetwork, restoreNetwork } from '../support/browser/network';
 import { answerPoll, askQuestion, joinSession } from '../support/participants';
@@ -53,6 +53,15 @@ sessionTest('the laptop and the phone follow each other', async ({ openSession, 
 
   await expect(getSlideImage(page, 3)).toBeVisible();
   await expect(page.getByText(talk.deck.slides[2].speakerNotes)).toBeVisible();
+});
+
+sessionTest('announces a poll that the phone opens to screen readers', async ({ openSession }) => {
+  const talk = await startTalk({ polls: [{ question: 'Tabs or spaces?' }] });
+  const page = await openSession(talk);
+
+  await openPoll(talk.presenter, talk, talk.polls[0].id);
+
+  await expect(getAnnouncement(page, 'New poll: Tabs or spaces?')).toBeAttached();
 });
 
 sessionTest('clicker keys move the slides after a click on a tab', async ({ openSession }) => {

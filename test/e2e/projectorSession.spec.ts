@@ -11,7 +11,7 @@ import {
   startTalk,
   type Talk,
 } from '../support/audienceSessions';
-import { expectNoAxeViolations } from '../support/browser/accessibility';
+import { expectNoAxeViolations, getAnnouncement } from '../support/browser/accessibility';
 import { expect, test } from '../support/browser/fixtures';
 import { answerPoll, askQuestion, joinSession } from '../support/participants';
 import {
@@ -44,6 +44,15 @@ function attachVideo(talk: Talk, videoPath: string): Promise<void> {
   const video = { url: testStack.videoProviderUrl + videoPath, title: 'Tides', thumbnailUrl: null };
   return storeSessionFields(talk, { 'slide.video': video });
 }
+
+projectorTest('announces a new poll to screen readers', async ({ openProjector }) => {
+  const talk = await startTalk();
+  const page = await openProjector(talk);
+
+  await openNewPoll(talk, { question: 'Tabs or spaces?' });
+
+  await expect(getAnnouncement(page, 'Tabs or spaces?')).toBeAttached();
+});
 
 projectorTest('the next slide is downloaded before it is shown', async ({ openProjector }) => {
   const talk = await startTalk();

@@ -93,6 +93,26 @@ test('refusals', async ({ openApp }) => {
   await captureSceneWithText(remote, 'Microphone access is off', 'microphone-denied');
 });
 
+test('a microphone that does not start, and none', async ({ openApp }) => {
+  const talk = await startTalk({ plan: 'pro' });
+  const page = await openApp(talk.presenter, { route: getRemoteRoute(talk), ...MICROPHONE });
+  await waitForRemote(page);
+  await page.evaluate(() => {
+    MediaRecorder.prototype.start = () => {
+      throw new DOMException('The microphone is in use', 'NotSupportedError');
+    };
+  });
+  await pressButton(page, 'Start recording');
+  await captureSceneWithText(page, 'Couldn’t start the microphone', 'start-failed');
+
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('No audio input exists', 'NotFoundError'));
+  });
+  await pressButton(page, 'Try again');
+  await captureSceneWithText(page, 'No microphone found', 'microphone-unavailable');
+});
+
 test('recorder and upload', async ({ openApp }) => {
   const talk = await startTalk({ plan: 'pro' });
   const page = await openApp(talk.presenter, { route: getRemoteRoute(talk), ...MICROPHONE });

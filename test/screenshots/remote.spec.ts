@@ -149,6 +149,7 @@ test('a full room with reactions and leads', async ({ openApp }) => {
 
   await selectRemoteTab(page, 'Audience');
   await expect(page.getByText('Many are confused')).toBeVisible();
+  await expect(page.getByText('100%')).toBeVisible();
   await captureSceneWithText(page, 'Session full', 'audience-full');
   await page.getByRole('radio', { name: 'Leads' }).click();
   await captureSceneWithText(page, 'maya@example.com', 'leads');
@@ -269,6 +270,14 @@ test('a session whose slides and polls are loading', async ({ openApp }) => {
   await stallNetwork(page);
   await resumeButton.click();
   await captureLoadingScene(page, 'content-loading');
+});
+
+test('slides that cannot be loaded', async ({ openApp }) => {
+  const talk = await startTalk();
+  const slidePath = `${getSlidesPath(talk.deck.deckId, talk.deck.revisionId)}/1`;
+  await getAdminFirestore().doc(slidePath).set({ index: 1 });
+  const page = await openApp(talk.presenter, { route: getRemoteRoute(talk) });
+  await captureSceneWithText(page, 'Couldn’t load the slides', 'slides-failed');
 });
 
 test('a session that cannot be loaded', async ({ openApp }) => {

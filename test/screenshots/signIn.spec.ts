@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
 import { getAdminAuth } from '../../functions/src/core/firebaseAdmin';
-import { captureScene, captureSceneWithText } from '../support/browser/captureScene';
+import {
+  captureLoadingScene,
+  captureScene,
+  captureSceneWithText,
+} from '../support/browser/captureScene';
 import { test } from '../support/browser/fixtures';
+import { launchAppWithStalledDocument } from '../support/browser/loadingStates';
 import { cutNetwork } from '../support/browser/network';
 import { waitForSignInMail } from '../support/mail';
 import { createAccount, createEmailAddress } from '../support/presenters';
@@ -74,6 +79,19 @@ test('sign-in link', async ({ openApp, openWebPage }) => {
   await getField(app, 'Code').fill(code);
   await pressButton(app, 'Sign in');
   await captureSceneWithText(app, 'Choose a new password', 'new-password');
+});
+
+test('launch', async ({ openWebPage }) => {
+  const account = await createAccount();
+  const app = await openWebPage('about:blank');
+  await launchAppWithStalledDocument(app, account.uid, { account });
+  await captureLoadingScene(app, 'launch');
+});
+
+test('a screen that throws', async ({ openApp }) => {
+  // The screen reads a parameter that this route lacks.
+  const app = await openApp(await createAccount(), { route: { name: 'Summary' } });
+  await captureSceneWithText(app, 'Your decks are safe', 'crash');
 });
 
 test('account that cannot be opened', async ({ openApp }) => {

@@ -14,3 +14,8 @@ export async function listAxeViolations(page: Page): Promise<string[]> {
 export async function expectNoAxeViolations(page: Page): Promise<void> {
   expect(await listAxeViolations(page)).toEqual([]);
 }
+
+/** The live region that holds `text`, which screen readers read when it changes. */
+export function getAnnouncement(page: Page, text: string) {
+  return page.locator('[aria-live="polite"]', { hasText: text });
+}
