@@ -1,5 +1,4 @@
 import { defineConfig } from 'vitest/config';
-import { EMULATOR_RETRY_COUNT } from './test/support/emulatorRetryCount';
 
 const EMULATOR_TESTS = ['**/*.emulator.test.ts', 'test/rules/**/*.test.ts'];
 // These replace modules with vi.mock(), so each file needs a module registry of its own.
@@ -13,7 +12,7 @@ export default defineConfig({
     // A worker imports the SDKs once, so a test must undo what it stubs.
     isolate: false,
     silent: 'passed-only',
-    expect: { poll: { timeout: 30_000 } },
+    expect: { poll: { timeout: 30_000, interval: 100 } },
     // Lets child processes, such as the one that converts a deck, run from TypeScript source.
     env: { NODE_OPTIONS: '--import tsx' },
     projects: [
@@ -35,7 +34,6 @@ export default defineConfig({
           name: 'emulator',
           include: EMULATOR_TESTS,
           exclude: IGNORED_DIRECTORIES,
-          retry: EMULATOR_RETRY_COUNT,
           globalSetup: 'test/support/assertStackIsRunning.ts',
           setupFiles: 'test/support/setUpVitest.ts',
         },
