@@ -3,9 +3,13 @@ import { findChromium } from './dev/stack/prerequisites';
 import { EMULATOR_RETRY_COUNT } from './test/support/emulatorRetryCount';
 import { testStack } from './test/support/testStack';
 
+const RECORDING_SPEC = 'recording.spec.ts';
+
 export default defineConfig({
   projects: [
-    { name: 'e2e', testDir: 'test/e2e' },
+    // It records for a real minute, so it starts first and the other tests run meanwhile.
+    { name: 'e2e-recording', testDir: 'test/e2e', testMatch: RECORDING_SPEC },
+    { name: 'e2e', testDir: 'test/e2e', testIgnore: RECORDING_SPEC },
     {
       name: 'screenshots',
       testDir: 'test/screenshots',
