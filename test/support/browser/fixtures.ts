@@ -1,14 +1,9 @@
-import {
-  test as baseTest,
-  expect,
-  type BrowserContext,
-  type BrowserContextOptions,
-  type Page,
-} from '@playwright/test';
+import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { getPreviewLaunchUrl, type LaunchOptions } from '../../../dev/preview/launchOptions';
 import { closeClients } from '../clients';
 import type { Account } from '../presenters';
 import { testStack } from '../testStack';
+import { trackListenTargets } from './trackListenTargets';
 
 export { expect };
 
@@ -27,12 +22,13 @@ export interface Fixtures {
 
 export const test = baseTest.extend<Fixtures>({
   openWebPage: async ({ browser }, provide) => {
-    const contexts: BrowserContext[] = [];
+    const closeCallbacks: (() => Promise<void>)[] = [];
     const pageErrors: string[] = [];
 
     await provide(async (url, options) => {
       const context = await browser.newContext(options);
-      contexts.push(context);
+      const removeListenTargets = trackListenTargets(context);
+      closeCallbacks.push(() => context.close().then(removeListenTargets));
       context.on('weberror', (webError) => pageErrors.push(String(webError.error().stack)));
       context.on('console', (message) => {
         if (message.text().includes('Content Security Policy')) {
@@ -44,7 +40,7 @@ export const test = baseTest.extend<Fixtures>({
       return page;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(closeCallbacks.map((closeContext) => closeContext()));
     expect(pageErrors, 'uncaught errors and content security policy violations').toEqual([]);
   },
 
