@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { getPreviewLaunchUrl } from '../../dev/preview/launchOptions';
 import { getAdminAuth } from '../../functions/src/core/firebaseAdmin';
 import {
   captureLoadingScene,
@@ -88,10 +89,12 @@ test('launch', async ({ openWebPage }) => {
   await captureLoadingScene(app, 'launch');
 });
 
-test('a screen that throws', async ({ openApp }) => {
+// Uses `page`, because `openApp` fails a test whose page reports an error.
+test('a screen that throws', async ({ page }) => {
   // The screen reads a parameter that this route lacks.
-  const app = await openApp(await createAccount(), { route: { name: 'Summary' } });
-  await captureSceneWithText(app, 'Your decks are safe', 'crash');
+  const launchOptions = { account: await createAccount(), route: { name: 'Summary' } };
+  await page.goto(getPreviewLaunchUrl(testStack.previewUrl, launchOptions));
+  await captureSceneWithText(page, 'Your decks are safe', 'crash');
 });
 
 test('account that cannot be opened', async ({ openApp }) => {
