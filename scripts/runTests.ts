@@ -1,6 +1,5 @@
 // `npm test -- [unit] [emulator] [screen] [browser]`: runs the suites on a new test stack.
 import { availableParallelism } from 'node:os';
-import { clearFirestore } from '../dev/stack/emulators';
 import { getLocalStack } from '../dev/stack/localStack';
 import { findChromium } from '../dev/stack/prerequisites';
 import { startTestStack } from '../dev/stack/startTestStack';
@@ -55,8 +54,6 @@ async function runSuitesOnStack(suites: Suite[], supervisor: Supervisor) {
 
   const results = [];
   for (const suite of suites) {
-    // The emulator's queries slow down with the documents of earlier suites.
-    await clearFirestore(stack);
     results.push(await runSuite(suite, supervisor.signal));
   }
   return results;

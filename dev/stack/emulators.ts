@@ -115,13 +115,3 @@ export async function startEmulators(stack: LocalStack, supervisor: Supervisor):
     throw new Error(`The functions failed to load:\n${emulators.readLog()}`);
   }
 }
-
-/** Deletes every document of the stack's project. */
-export async function clearFirestore({ host, ports }: LocalStack): Promise<void> {
-  const documentsPath = `projects/${PROJECT_ID}/databases/(default)/documents`;
-  const url = `http://${host}:${ports.firestore}/emulator/v1/${documentsPath}`;
-  const response = await fetch(url, { method: 'DELETE' });
-  if (!response.ok) {
-    throw new Error(`DELETE ${url} failed with status ${response.status}`);
-  }
-}
