@@ -6,6 +6,7 @@ import type { StorePurchase } from '../../../src/services/Billing';
 import { getCaller } from '../../../test/support/deckImports';
 import { createPollSet } from '../../../test/support/polls';
 import { createAccount, createPresenter, type Account } from '../../../test/support/presenters';
+import { storeRateLimitRequests } from '../../../test/support/rateLimits';
 import { getSession, startSession } from '../../../test/support/sessions';
 import {
   createStorePurchase,
@@ -18,7 +19,7 @@ import {
 import { testStack } from '../../../test/support/testStack';
 import { saveSubscription } from './purchaseDocuments';
 import { STORE_NAMES } from './subscriptions';
-import { verifyPurchase } from './verifyPurchase';
+import { VERIFICATION_LIMIT, verifyPurchase } from './verifyPurchase';
 
 Object.assign(process.env, createStoreEnvironment(testStack.storeUrl));
 afterEach(() => vi.unstubAllEnvs());
@@ -170,6 +171,13 @@ describe('verifyPurchase with the App Store', () => {
     expect((await getProfile(firstAccount)).plan).toBe('free');
     expect((await getProfile(secondAccount)).plan).toBe('pro');
   });
+});
+
+it('verifyPurchase refuses a valid purchase past the rate limit', async () => {
+  const account = await createAccount();
+  const purchase = await createStorePurchase('appStore', account);
+  await storeRateLimitRequests(`verifyPurchase/${account.uid}`, VERIFICATION_LIMIT.maxRequestCount);
+  await expect(submitPurchase(account, purchase)).rejects.toMatchObject({ code: 'rateLimited' });
 });
 
 describe('the plan of a subscriber', () => {

@@ -5,7 +5,7 @@ import { consumeRateLimit } from '../core/consumeRateLimit';
 import { implementOperation } from '../core/implementOperation';
 import { synchronizeSubscription } from './synchronizeSubscription';
 
-const VERIFICATION_LIMIT = { maxRequestCount: 30, windowMs: 10 * 60_000 };
+export const VERIFICATION_LIMIT = { maxRequestCount: 30, windowMs: 10 * 60_000 };
 
 // The product is taken from the store's reply, so the client's productId is not used.
 export const verifyPurchase = implementOperation(

@@ -16,9 +16,16 @@ import {
 import { createReadyDeck, getDeck } from '../../../test/support/decks';
 import { createPollSet } from '../../../test/support/polls';
 import { createAccount, createPresenter, setPlan } from '../../../test/support/presenters';
+import { storeRateLimitRequests } from '../../../test/support/rateLimits';
 import { findJobOfDeck } from './conversionJobs';
 import { deleteDeck } from './deleteDeck';
-import { createDeck, finishDeckUpload, replaceDeckFile, retryDeckConversion } from './importDeck';
+import {
+  createDeck,
+  finishDeckUpload,
+  MAX_CONVERSIONS_PER_HOUR,
+  replaceDeckFile,
+  retryDeckConversion,
+} from './importDeck';
 
 describe('createDeck', () => {
   it('creates an uploading deck and its poll set', async () => {
@@ -124,6 +131,17 @@ describe('finishDeckUpload', () => {
     await expect(finishDeckUpload.run(upload, getCaller(account))).rejects.toMatchObject({
       code: 'notFound',
     });
+  });
+
+  it('starts no conversion past the hourly limit', async () => {
+    const account = await createAccount();
+    const upload = await uploadSource(account, Buffer.from('content'));
+    await storeRateLimitRequests(`convertDeck:${account.uid}`, MAX_CONVERSIONS_PER_HOUR);
+
+    await expect(finishDeckUpload.run(upload, getCaller(account))).rejects.toMatchObject({
+      code: 'rateLimited',
+    });
+    expect((await getDeck(upload.deckId)).status).toBe('uploading');
   });
 });
 

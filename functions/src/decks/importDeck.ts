@@ -24,7 +24,7 @@ import {
   retireRevision,
 } from './revisionPins';
 
-const MAX_CONVERSIONS_PER_HOUR = 100;
+export const MAX_CONVERSIONS_PER_HOUR = 100;
 
 function createUploadingRevision(fileSize: number) {
   const { id } = getRetiredRevisionCollection().doc();

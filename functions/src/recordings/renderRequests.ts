@@ -19,7 +19,7 @@ import {
 export const RENDER_TIMEOUT_SECONDS = 540;
 /** The platform has ended any process that claimed a render this long ago. */
 export const STALLED_RENDER_TIMEOUT_MS = (RENDER_TIMEOUT_SECONDS + 60) * 1000;
-const MAX_RENDERS_PER_HOUR = 60;
+export const MAX_RENDERS_PER_HOUR = 60;
 
 function canRequestRender({ status }: Recording): boolean {
   return status === 'uploading' || status === 'failed';

@@ -16,10 +16,12 @@ import { describe, expect, it } from 'vitest';
 import { createId } from '../../../test/support/clients';
 import { createPresenter, setPlan, type Presenter } from '../../../test/support/presenters';
 import { createReadyDeck } from '../../../test/support/decks';
+import { storeRateLimitRequests } from '../../../test/support/rateLimits';
 import {
   getRecording,
   listSessionRecordings,
   startRecordableSession,
+  uploadRecording,
 } from '../../../test/support/recordings';
 import {
   endSession,
@@ -27,6 +29,7 @@ import {
   startSession,
   type StartedSession,
 } from '../../../test/support/sessions';
+import { MAX_RENDERS_PER_HOUR } from './renderRequests';
 
 const FIRST_SLIDE = { index: 0, atMs: 0 };
 const SEGMENT: AudioSegment = { byteCount: 100, durationMs: 4_000, slideTimeline: [FIRST_SLIDE] };
@@ -147,6 +150,17 @@ describe('a submitted recording', () => {
     await expect(presenter.call(requestRenderOperation, { recordingId })).rejects.toMatchObject({
       code: 'uploadIncomplete',
     });
+  });
+
+  it('is not rendered past the hourly limit', async () => {
+    const { presenter, session } = await startRecordableSession({ pageCount: 1 });
+    const recordingId = await uploadRecording(presenter, session, { audio: Buffer.from('audio') });
+    await storeRateLimitRequests(`requestRender:${presenter.uid}`, MAX_RENDERS_PER_HOUR);
+
+    await expect(presenter.call(requestRenderOperation, { recordingId })).rejects.toMatchObject({
+      code: 'rateLimited',
+    });
+    expect((await getRecording(recordingId)).status).toBe('uploading');
   });
 
   it('cannot have its status written by its owner', async () => {
