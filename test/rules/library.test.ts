@@ -43,6 +43,9 @@ describe('reading', () => {
     describePermission(`all ${name}`, [], (firestore) => getDocs(collection(firestore, name)));
   }
 
+  describePermission('a missing deck', ['owner', 'otherPresenter'], (firestore) =>
+    getDoc(doc(firestore, 'decks/missing')),
+  );
   describePermission('all users', [], (firestore) => getDocs(collection(firestore, 'users')));
   describePermission('a projector', ['projector'], (firestore) =>
     getDoc(doc(firestore, 'projectors/projector')),
@@ -56,6 +59,8 @@ describe('server-only collections', () => {
     'permanentLinks',
     'signInCodes',
     'purchases',
+    'purchaseAccounts',
+    'accountDeletions',
     'locks',
     'rateLimits',
     'conversionJobs',

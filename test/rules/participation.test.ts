@@ -12,7 +12,7 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
-import { describe, it } from 'vitest';
+import { beforeEach, describe, it } from 'vitest';
 import { setUpRulesEnvironment, SIGNED_IN_ROLES } from './rulesEnvironment';
 import { getTimestampFromNow, RESPONSE } from './rulesFixtures';
 
@@ -79,9 +79,10 @@ describe('participants', () => {
     (fields) => assertFails(updateDoc(doc(firestoreByRole.participant, PARTICIPANT), fields)),
   );
 
-  it('allows adding to activity that the server wrote', async () => {
-    await writeAsServer({ [`${SESSION}/activity/participant`]: { hasAsked: true } });
-    await assertSucceeds(sendActivity(firestoreByRole.participant));
+  describe('with activity that the server wrote', () => {
+    beforeEach(() => writeAsServer({ [`${SESSION}/activity/participant`]: { hasAsked: true } }));
+
+    describePermission('adding to it', ['participant'], sendActivity);
   });
 
   it('denies activity that only the server writes', () =>

@@ -1,4 +1,4 @@
-import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { assertFails } from '@firebase/rules-unit-testing';
 import {
   addDoc,
   collection,
@@ -11,7 +11,7 @@ import {
   setDoc,
   updateDoc,
 } from 'firebase/firestore';
-import { describe, it } from 'vitest';
+import { beforeEach, describe, it } from 'vitest';
 import { setUpRulesEnvironment, SIGNED_IN_ROLES } from './rulesEnvironment';
 import { PUBLIC_SLIDE } from './rulesFixtures';
 
@@ -137,11 +137,15 @@ describe('settings', () => {
 
   it('denies a value of the wrong type', () =>
     assertFails(updateSession(firestoreByRole.owner, { areReactionsEnabled: 'yes' })));
+});
 
-  it('allows turning slide sharing off after the session has ended', async () => {
-    await writeAsServer({ 'sessions/session': { status: 'ended' } });
-    await assertSucceeds(
-      updateDoc(doc(firestoreByRole.owner, 'sessions/session'), { isSlideSharingEnabled: false }),
-    );
-  });
+describe('after the session has ended', () => {
+  beforeEach(() => writeAsServer({ 'sessions/session': { status: 'ended' } }));
+
+  describePermission('turning slide sharing off', ['owner'], (firestore) =>
+    updateDoc(doc(firestore, 'sessions/session'), { isSlideSharingEnabled: false }),
+  );
+
+  it('denies changing another setting', () =>
+    assertFails(updateSession(firestoreByRole.owner, { isScreenBlank: true })));
 });
