@@ -91,11 +91,24 @@ export type AudienceMetrics = z.infer<typeof audienceMetricsSchema>;
 export const participantSchema = z.object({
   id: z.string(),
   displayName: z.string().nullable(),
+  /** `displayName` was entered as a student id. The session's requirement can change afterwards. */
+  isStudentId: z.boolean().default(false),
   isBlocked: z.boolean(),
   joinedAt: timestampSchema,
   lastSeenAt: timestampSchema,
 });
 export type Participant = z.infer<typeof participantSchema>;
+
+export type Identity = Pick<Participant, 'displayName' | 'isStudentId'>;
+
+/** A student id also serves as a required name, since asking again would replace it. */
+export function meetsIdentityRequirement(
+  { displayName, isStudentId }: Identity,
+  requirement: SessionSettings['identityRequirement'],
+): boolean {
+  if (requirement === 'studentId') return isStudentId;
+  return requirement === 'none' || displayName !== null;
+}
 
 /** `projectors/{uid}` */
 export const projectorSchema = z.object({ sessionId: z.string().nullable() });

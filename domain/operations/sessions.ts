@@ -51,6 +51,7 @@ export const joinSessionOperation = defineOperation({
   output: z.object({
     sessionId: z.string(),
     displayName: z.string().nullable(),
+    isStudentId: z.boolean(),
     isBlocked: z.boolean(),
     serverTimeMs: z.number(),
   }),

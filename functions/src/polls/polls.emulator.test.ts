@@ -263,4 +263,13 @@ describe('quizzes', () => {
     await presenter.call(revealQuizOperation, { sessionId, runId });
     expect((await getSession(session)).leaderboard).toMatchObject([{ displayName: '•••345' }]);
   });
+
+  it('shows the room only the end of a student id that is no longer required', async () => {
+    const { presenter, session, sessionId, runId } = await startSessionWithOpenPoll({ quiz });
+    await updateSessionAsServer(session, { identityRequirement: 'studentId' });
+    await answerPoll(await joinSession(session, '00412345'), runId, [1]);
+    await updateSessionAsServer(session, { identityRequirement: 'none' });
+    await presenter.call(revealQuizOperation, { sessionId, runId });
+    expect((await getSession(session)).leaderboard).toMatchObject([{ displayName: '•••345' }]);
+  });
 });

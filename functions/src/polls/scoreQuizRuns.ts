@@ -1,11 +1,11 @@
 import { getSessionPath } from '@cuelight/domain/firestorePaths';
 import { MAX_LEADERBOARD_ENTRY_COUNT } from '@cuelight/domain/limits';
 import type { LeaderboardEntry, Score } from '@cuelight/domain/pollRuns';
-import { sessionSchema, type Session } from '@cuelight/domain/sessions';
+import { sessionSchema, type Participant, type Session } from '@cuelight/domain/sessions';
 import { getDocument } from '../core/documents';
 import { getAdminFirestore } from '../core/firebaseAdmin';
 import { hasAbusiveWords } from '../core/hasAbusiveWords';
-import { getDisplayNames } from '../sessions/participantNames';
+import { getDisplayNames, getParticipants, hasStudentId } from '../sessions/participantNames';
 import { getSessionCollection } from '../sessions/sessionLookup';
 import { listResponses } from './listResponses';
 import { calculateScores } from './quizScores';
@@ -14,11 +14,11 @@ import { getRun, listRuns, updateRuns } from './runDocuments';
 const VISIBLE_STUDENT_ID_LENGTH = 3;
 
 /** The whole room sees the leaderboard, so it shows no abusive name and no whole student id. */
-function getPublicName(session: Session, displayName: string | null): string | null {
-  if (displayName === null || hasAbusiveWords(displayName)) return null;
-  return session.identityRequirement === 'studentId'
-    ? `•••${displayName.slice(-VISIBLE_STUDENT_ID_LENGTH)}`
-    : displayName;
+function getPublicName(session: Session, participant: Participant | undefined): string | null {
+  if (!participant?.displayName || hasAbusiveWords(participant.displayName)) return null;
+  return hasStudentId(participant, session)
+    ? `•••${participant.displayName.slice(-VISIBLE_STUDENT_ID_LENGTH)}`
+    : participant.displayName;
 }
 
 /** Scores from the responses each time, so a repeat cannot add points twice. */
@@ -52,7 +52,11 @@ export async function scoreQuizRuns(
   runIds: string[],
   { mustReveal }: { mustReveal: boolean },
 ): Promise<void> {
-  const scores = await storeScores(sessionId, runIds);
+  const topScores = (await storeScores(sessionId, runIds)).slice(0, MAX_LEADERBOARD_ENTRY_COUNT);
+  const participants = await getParticipants(
+    sessionId,
+    topScores.map(({ id }) => id),
+  );
   await getAdminFirestore().runTransaction(async (transaction) => {
     const session = await getDocument(sessionSchema, getSessionPath(sessionId), transaction);
     const revealedRunIds = mustReveal ? runIds : [];
@@ -64,14 +68,12 @@ export async function scoreQuizRuns(
       isRevealed: true,
       areResultsShown: run.areResultsShown || run.showResultsToAudience,
     }));
-    const leaderboard = scores
-      .slice(0, MAX_LEADERBOARD_ENTRY_COUNT)
-      .map(({ id, score, rank, displayName }): LeaderboardEntry => ({
-        id,
-        score,
-        rank,
-        displayName: getPublicName(session, displayName),
-      }));
+    const leaderboard = topScores.map(({ id, score, rank }): LeaderboardEntry => ({
+      id,
+      score,
+      rank,
+      displayName: getPublicName(session, participants.get(id)),
+    }));
     updateRuns(transaction, session, revealedRuns, { leaderboard });
   });
 }

@@ -14,6 +14,7 @@ import {
 import { getAdminFirestore } from '../core/firebaseAdmin';
 import { hasAbusiveWords } from '../core/hasAbusiveWords';
 import { implementOperation } from '../core/implementOperation';
+import { hasStudentId } from '../sessions/participantNames';
 import { getPresentParticipant } from '../sessions/presence';
 import { assertSessionIsLive, getSessionCollection } from '../sessions/sessionLookup';
 
@@ -29,7 +30,7 @@ export const askQuestion = implementOperation(
     if (storedQuestion) return { questionId, state: storedQuestion.state };
 
     assertSessionIsLive(session);
-    const { displayName } = await getPresentParticipant(sessionId, caller.uid);
+    const participant = await getPresentParticipant(sessionId, caller.uid);
     await consumeRateLimit({
       key: `askQuestion/${sessionId}/${caller.uid}`,
       maxRequestCount: MAX_QUESTIONS_PER_MINUTE,
@@ -37,7 +38,7 @@ export const askQuestion = implementOperation(
       requestId: questionId,
     });
 
-    const authorName = session.identityRequirement === 'studentId' ? null : displayName;
+    const authorName = hasStudentId(participant, session) ? null : participant.displayName;
     const isAbusive = hasAbusiveWords(text) || hasAbusiveWords(authorName ?? '');
     const state: QuestionState =
       isAbusive || session.requiresQuestionApproval ? 'pending' : 'visible';

@@ -8,7 +8,11 @@ import {
 import { setParticipantBlockedOperation } from '@cuelight/domain/operations/sessions';
 import { questionSchema } from '@cuelight/domain/questions';
 import { describe, expect, it } from 'vitest';
-import { expirePresence, startLiveSession } from '../../../test/support/liveServer';
+import {
+  expirePresence,
+  startLiveSession,
+  updateSessionAsServer,
+} from '../../../test/support/liveServer';
 import { askQuestion, joinSession, upvoteQuestion } from '../../../test/support/participants';
 import { getSession } from '../../../test/support/sessions';
 import { countDocuments, getDocument } from '../core/documents';
@@ -44,6 +48,15 @@ describe('askQuestion', () => {
   ])('%s', async (_, options, expectedFields) => {
     const { getQuestion } = await startSessionWithQuestion(options);
     expect(await getQuestion()).toMatchObject(expectedFields);
+  });
+
+  it('does not show a student id that is no longer required', async () => {
+    const { session, author, getQuestion } = await startSessionWithQuestion({
+      settings: { identityRequirement: 'studentId' },
+    });
+    await updateSessionAsServer(session, { identityRequirement: 'none' });
+    const questionId = await askQuestion(author, 'Is this recorded?');
+    expect((await getQuestion(questionId)).authorName).toBeNull();
   });
 
   it('stores a question once when it is resent', async () => {

@@ -55,6 +55,19 @@ describe('joinSession', () => {
     await expect(joinAs('first', session, ' ')).rejects.toMatchObject({ code: 'identityRequired' });
   });
 
+  it('does not take an earlier name for a student id that is required later', async () => {
+    const { session } = await startLiveSession();
+    await joinAs('first', session, 'Sam');
+    await updateSessionAsServer(session, { identityRequirement: 'studentId' });
+    await expect(joinAs('first', session)).rejects.toMatchObject({ code: 'identityRequired' });
+  });
+
+  it('asks for a student id only once', async () => {
+    const { session } = await startLiveSession({ settings: { identityRequirement: 'studentId' } });
+    await joinAs('first', session, '00412345');
+    expect(await joinAs('first', session)).toMatchObject({ displayName: '00412345' });
+  });
+
   it('keeps the name on a rejoin after presence has expired', async () => {
     const { session } = await startLiveSession();
     await joinAs('first', session, 'Sam');

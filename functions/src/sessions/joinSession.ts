@@ -2,8 +2,10 @@ import { OperationError } from '@cuelight/domain/errors';
 import { getSessionPath } from '@cuelight/domain/firestorePaths';
 import { joinSessionOperation } from '@cuelight/domain/operations/sessions';
 import {
+  meetsIdentityRequirement,
   participantSchema,
   sessionSchema,
+  type Identity,
   type Participant,
   type Session,
 } from '@cuelight/domain/sessions';
@@ -89,7 +91,7 @@ async function readJoiner(code: string | null, participantId: string): Promise<J
  */
 async function tryToAdmit(
   { session, reference, participant }: Joiner,
-  displayName: string | null,
+  identity: Identity,
 ): Promise<boolean> {
   const { id: sessionId, audienceLimit } = session;
   if (
@@ -101,9 +103,9 @@ async function tryToAdmit(
 
   const now = FieldValue.serverTimestamp();
   const { writeTime } = await (participant
-    ? reference.update({ displayName, admittedAt: now, lastSeenAt: now })
+    ? reference.update({ ...identity, admittedAt: now, lastSeenAt: now })
     : reference.set({
-        displayName,
+        ...identity,
         isBlocked: false,
         joinedAt: now,
         admittedAt: now,
@@ -130,9 +132,9 @@ async function hasSeat({ session, participant, admissionWriteTime }: Joiner): Pr
   );
 }
 
-async function admitOrRefuse(joiner: Joiner, displayName: string | null): Promise<void> {
+async function admitOrRefuse(joiner: Joiner, identity: Identity): Promise<void> {
   const { session, waitingReference, isWaiting } = joiner;
-  const isAdmitted = await tryToAdmit(joiner, displayName);
+  const isAdmitted = await tryToAdmit(joiner, identity);
   if (!isAdmitted) await waitingReference.set({ lastSeenAt: FieldValue.serverTimestamp() });
   else if (isWaiting) await waitingReference.delete();
 
@@ -152,24 +154,34 @@ async function admitOrRefuse(joiner: Joiner, displayName: string | null): Promis
   }
 }
 
+/** Keeps the stored identity if `enteredName` is null or the participant is blocked. */
+function getIdentity({ session, participant }: Joiner, enteredName: string | null): Identity {
+  if (enteredName !== null && !participant?.isBlocked) {
+    return { displayName: enteredName, isStudentId: session.identityRequirement === 'studentId' };
+  }
+  return {
+    displayName: participant?.displayName ?? null,
+    isStudentId: participant?.isStudentId ?? false,
+  };
+}
+
 export const joinSession = implementOperation(joinSessionOperation, async (input, caller) => {
   const joiner = await readJoiner(input.code, caller.uid);
   const { session, participant, reference } = joiner;
   assertSessionIsLive(session);
 
   const isBlocked = participant?.isBlocked ?? false;
-  const storedName = participant?.displayName ?? null;
-  const displayName = isBlocked ? storedName : (input.displayName ?? storedName);
+  const identity = getIdentity(joiner, input.displayName);
 
   if (!isBlocked) {
-    if (session.identityRequirement !== 'none' && displayName === null) {
-      const message = `identityRequirement is ${session.identityRequirement}, displayName is null`;
+    if (!meetsIdentityRequirement(identity, session.identityRequirement)) {
+      const message = `identityRequirement ${session.identityRequirement} is not met`;
       throw new OperationError('identityRequired', message);
     }
     // Someone who is still present keeps their seat, so a reload works in a full room.
     await ((await hasSeat(joiner))
-      ? reference.update({ displayName, lastSeenAt: FieldValue.serverTimestamp() })
-      : admitOrRefuse(joiner, displayName));
+      ? reference.update({ ...identity, lastSeenAt: FieldValue.serverTimestamp() })
+      : admitOrRefuse(joiner, identity));
   }
-  return { sessionId: session.id, displayName, isBlocked, serverTimeMs: Date.now() };
+  return { sessionId: session.id, ...identity, isBlocked, serverTimeMs: Date.now() };
 });

@@ -1,5 +1,10 @@
 import { getSessionDocumentPath, getSessionPath } from '@cuelight/domain/firestorePaths';
-import { hasSessionEnded, participantSchema, sessionSchema } from '@cuelight/domain/sessions';
+import {
+  hasSessionEnded,
+  meetsIdentityRequirement,
+  participantSchema,
+  sessionSchema,
+} from '@cuelight/domain/sessions';
 import type { VNode } from 'preact';
 import { useEffect, useMemo } from 'preact/hooks';
 import { useCurrentTime } from '../../shared/hooks/useCurrentTime';
@@ -55,8 +60,8 @@ export function LiveSession(props: LiveSessionProps) {
   useRejoinWhenUnblocked(participant, admission);
 
   if (!session || !contextValue) return props.loadingView;
-  // The presenter can start to require a name during the session.
-  if (session.identityRequirement !== 'none' && admission.displayName === null) {
+  // The requirement can change during the session. A blocked participant cannot meet a new one.
+  if (!admission.isBlocked && !meetsIdentityRequirement(admission, session.identityRequirement)) {
     return (
       <IdentityPage
         title={session.title}

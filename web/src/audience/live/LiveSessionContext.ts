@@ -26,6 +26,6 @@ export function useServerTime(intervalMs: number | null): number {
 
 /** The name that the room sees. A student id is shown to the presenter only. */
 export function usePublicName(): string | null {
-  const { session, admission } = useLiveSession();
-  return session.identityRequirement === 'studentId' ? null : admission.displayName;
+  const { admission } = useLiveSession();
+  return admission.isStudentId ? null : admission.displayName;
 }

@@ -18,7 +18,7 @@ export function NameNotice({ text }: { text: string }) {
   return (
     <div class="name-notice caption">
       <span>{text}</span>
-      {session.identityRequirement === 'none' && (
+      {session.identityRequirement === 'none' && !admission.isStudentId && (
         <button class="text-button" type="button" onClick={() => setIsEditing(true)}>
           {t(admission.displayName ? 'identity.change' : 'identity.add')}
         </button>

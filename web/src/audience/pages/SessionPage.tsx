@@ -10,9 +10,12 @@ import type { RefusalCode } from '../participant/Presence';
 import { SessionLayout } from '../SessionLayout';
 import { SlideFrame } from '../slides/SlideFrame';
 import { joinedSessions, requestedNames } from '../storage';
+import { usePolledLinkState } from '../useLinkState';
 import { EndedPage } from './EndedPage';
 import { FullPage } from './FullPage';
 import { IdentityPage } from './IdentityPage';
+
+const REQUIREMENT_POLL_INTERVAL_MS = 30_000;
 
 /** What the server will probably say, so that the page paints before the Firebase SDK loads. */
 function predictRefusal(link: LiveLink): RefusalCode | null {
@@ -26,6 +29,18 @@ function predictRefusal(link: LiveLink): RefusalCode | null {
 async function connectToSession(environment: WebEnvironment, code: string) {
   const { firebase, connectParticipant, LiveSession } = await loadConnectedModules(environment);
   return { participant: connectParticipant(firebase, code), LiveSession };
+}
+
+interface RefusedIdentityPageProps {
+  link: LiveLink;
+  onSubmit: (displayName: string) => Promise<void>;
+}
+
+/** Asks for the current requirement, which may have changed since `link` was served. */
+function RefusedIdentityPage({ link, onSubmit }: RefusedIdentityPageProps) {
+  const { linkState } = usePolledLinkState(REQUIREMENT_POLL_INTERVAL_MS);
+  const { title, identityRequirement } = linkState?.kind === 'live' ? linkState : link;
+  return <IdentityPage title={title} requirement={identityRequirement} onSubmit={onSubmit} />;
 }
 
 export function SessionPage({ link }: { link: LiveLink }) {
@@ -54,9 +69,8 @@ export function SessionPage({ link }: { link: LiveLink }) {
   }
   if (refusal === 'identityRequired') {
     return (
-      <IdentityPage
-        title={title}
-        requirement={link.identityRequirement}
+      <RefusedIdentityPage
+        link={link}
         onSubmit={async (name) => (await connecting).participant.presence.rejoin(name)}
       />
     );

@@ -7,6 +7,7 @@ const ADMISSION: Admission = {
   sessionId: 'session',
   participantId: 'participant',
   displayName: null,
+  isStudentId: false,
   isBlocked: false,
   clockOffsetMs: 0,
 };

@@ -10,6 +10,7 @@ export interface Admission {
   sessionId: string;
   participantId: string;
   displayName: string | null;
+  isStudentId: boolean;
   isBlocked: boolean;
   /** Server time minus device time. */
   clockOffsetMs: number;

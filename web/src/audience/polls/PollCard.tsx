@@ -23,13 +23,12 @@ const STATUS_ICON_PATHS = {
 };
 
 function Instructions({ run }: { run: PublicRun }) {
-  const { session, admission } = useLiveSession();
-  const { displayName } = admission;
+  const { displayName, isStudentId } = useLiveSession().admission;
   const instruction = t(`poll.instruction.${getInstructionKey(run)}`);
   if (run.hasAnonymousResults) {
     return <p class="caption">{t('poll.anonymousNotice', { instruction })}</p>;
   }
-  if (session.identityRequirement === 'studentId') {
+  if (isStudentId) {
     return <p class="caption">{t('poll.studentIdNotice', { instruction })}</p>;
   }
   const notice = t(run.isQuiz ? 'quiz.namedNotice' : 'poll.namedNotice', { instruction });
