@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import type { RecordBackType } from 'react-native-nitro-sound';
 
 import { NitroAudioRecorder } from './NitroAudioRecorder';
+import mainRunLoop from './specs/NativeMainRunLoop';
 import recordingService from './specs/NativeRecordingService';
 
 // These stand-ins follow nitro-sound's Kotlin and Swift source. They show how the adapter reacts to
@@ -23,7 +24,12 @@ jest.mock('./specs/NativeRecordingService', () => ({
   __esModule: true,
   default: { start: jest.fn(), stop: jest.fn(), isAnyCaptureSilenced: jest.fn() },
 }));
+jest.mock('./specs/NativeMainRunLoop', () => ({
+  __esModule: true,
+  default: { isInTrackingMode: jest.fn() },
+}));
 
+const runLoop = jest.mocked(mainRunLoop);
 const service = jest.mocked(recordingService);
 
 beforeEach(() => {
@@ -62,6 +68,26 @@ describe('NitroAudioRecorder', () => {
     jest.advanceTimersByTime(3_000);
 
     expect(onInterruption).toHaveBeenCalled();
+  });
+
+  it('reports no interruption on iOS while scrolling pauses the progress events', async () => {
+    const { emitProgress, onInterruption } = await startSegment('ios');
+    emitProgress({ currentPosition: 200, currentMetering: -30 });
+
+    runLoop?.isInTrackingMode.mockReturnValue(true);
+    jest.advanceTimersByTime(10_000);
+
+    expect(onInterruption).not.toHaveBeenCalled();
+  });
+
+  it('advances the position on iOS while scrolling pauses the progress events', async () => {
+    const { segment, emitProgress } = await startSegment('ios');
+    emitProgress({ currentPosition: 200, currentMetering: -30 });
+
+    runLoop?.isInTrackingMode.mockReturnValue(true);
+    jest.advanceTimersByTime(10_000);
+
+    expect(segment.getPositionMs()).toBe(10_200);
   });
 
   it.each([

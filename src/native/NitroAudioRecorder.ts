@@ -12,6 +12,7 @@ import type {
   SegmentOptions,
 } from '../services/device/AudioRecorder';
 import { convertDecibelsToLevel } from '../services/recording/inputLevel';
+import mainRunLoop from './specs/NativeMainRunLoop';
 import recordingService from './specs/NativeRecordingService';
 
 // React Native provides this monotonic clock but no type for it.
@@ -34,6 +35,11 @@ const WATCHDOG_INTERVAL_MS = 1_000;
 const MAX_TICKS_WITHOUT_PROGRESS = 3;
 const DIGITAL_SILENCE_DBFS = -160;
 const IOS_SEGMENT_ROTATION_MS = 3 * 60_000;
+
+/** On iOS, nitro-sound's progress timer pauses during scrolling while the recorder continues. */
+function isProgressTimerPaused(): boolean {
+  return mainRunLoop?.isInTrackingMode() ?? false;
+}
 
 export class NitroAudioRecorder implements AudioRecorder {
   readonly fileExtension = 'aac';
@@ -71,6 +77,7 @@ export class NitroAudioRecorder implements AudioRecorder {
 
     // nitro-sound reports no interruption: on iOS its progress events stop when a call begins.
     const watchdog = setInterval(() => {
+      if (isProgressTimerPaused()) return;
       ticksWithoutProgress += 1;
       if (ticksWithoutProgress >= MAX_TICKS_WITHOUT_PROGRESS) options.onInterruption();
     }, WATCHDOG_INTERVAL_MS);
@@ -78,7 +85,8 @@ export class NitroAudioRecorder implements AudioRecorder {
     return {
       getPositionMs: () => {
         const elapsedMs = performance.now() - lastProgress.receivedAtMs;
-        return lastProgress.positionMs + Math.min(elapsedMs, WATCHDOG_INTERVAL_MS);
+        const maxElapsedMs = isProgressTimerPaused() ? Infinity : WATCHDOG_INTERVAL_MS;
+        return lastProgress.positionMs + Math.min(elapsedMs, maxElapsedMs);
       },
       stop: async () => {
         clearInterval(watchdog);
