@@ -4,7 +4,6 @@ import { useContext, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
-  StatusBar,
   StyleSheet,
   View,
   type StyleProp,
@@ -12,9 +11,9 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useActiveColorScheme } from '../contexts/ColorSchemeProvider';
 import { sizes, space, type Palette } from '../styles/designTokens';
 import { useThemedStyles } from '../styles/useThemedStyles';
+import { AndroidStatusBar } from './AndroidStatusBar';
 import { ScreenFooter } from './ScreenFooter';
 
 const maxWidths = { form: sizes.maxFormWidth, content: sizes.maxContentWidth, full: undefined };
@@ -46,7 +45,6 @@ export function Screen({
   testID,
 }: ScreenProps) {
   const styles = useThemedStyles(createStyles);
-  const scheme = useActiveColorScheme();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   // The tab bar already keeps clear of the home indicator.
@@ -68,7 +66,7 @@ export function Screen({
       style={styles.page}
       testID={testID}
     >
-      {isFocused && <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />}
+      {isFocused && <AndroidStatusBar />}
       <View style={[styles.fill, safeAreaPadding]}>
         <View style={[styles.column, { maxWidth: maxWidths[width] }]}>
           {header}

@@ -3,12 +3,14 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 
+import { useActiveColorScheme } from '../contexts/ColorSchemeProvider';
 import { IntroductionScreen } from '../screens/Introduction/IntroductionScreen';
 import { ResetPasswordScreen } from '../screens/ResetPassword/ResetPasswordScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { SignInCodeScreen } from '../screens/SignInCode/SignInCodeScreen';
 import { SignUpScreen } from '../screens/SignUp/SignUpScreen';
 import { useAppSelector } from '../store/hooks';
+import { getStatusBarOptions } from './getStatusBarOptions';
 import type { SignInStackParamList } from './routes';
 import { useNavigationTheme } from './useNavigationTheme';
 
@@ -21,6 +23,7 @@ interface SignInNavigatorProps {
 
 export function SignInNavigator({ link, onLinkOpened }: SignInNavigatorProps) {
   const theme = useNavigationTheme();
+  const scheme = useActiveColorScheme();
   const navigationRef = useNavigationContainerRef<SignInStackParamList>();
   const hasSeenIntroduction = useAppSelector((state) => state.preferences.hasSeenIntroduction);
   const [isReady, setIsReady] = useState(false);
@@ -36,7 +39,7 @@ export function SignInNavigator({ link, onLinkOpened }: SignInNavigatorProps) {
     <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
       <Stack.Navigator
         initialRouteName={hasSeenIntroduction ? 'SignIn' : 'Introduction'}
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, ...getStatusBarOptions(scheme) }}
       >
         <Stack.Screen name="Introduction" component={IntroductionScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />

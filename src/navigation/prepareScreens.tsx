@@ -5,6 +5,7 @@ import { LibraryScreen } from '../screens/Library/LibraryScreen';
 import { PollEditorScreen } from '../screens/PollEditor/PollEditorScreen';
 import { PollSetScreen } from '../screens/PollSet/PollSetScreen';
 import { SlideEditorScreen } from '../screens/SlideEditor/SlideEditorScreen';
+import { getStatusBarOptions } from './getStatusBarOptions';
 import { AppStack, MainTabs } from './navigators';
 
 export const prepareScreens = (
@@ -14,7 +15,11 @@ export const prepareScreens = (
     <AppStack.Screen name="DeckPolls" component={DeckPollsScreen} />
     <AppStack.Screen name="SlideEditor" component={SlideEditorScreen} />
     <AppStack.Screen name="PollSet" component={PollSetScreen} />
-    <AppStack.Screen name="PollEditor" component={PollEditorScreen} />
+    <AppStack.Screen
+      name="PollEditor"
+      component={PollEditorScreen}
+      options={({ route }) => (route.params.sessionId ? getStatusBarOptions('dark') : {})}
+    />
   </>
 );
 
