@@ -14,6 +14,8 @@ import { useThemedStyles } from '../../styles/useThemedStyles';
 import type { Playback } from './usePlayback';
 
 const SKIP_MS = 10_000;
+/** Android's default of 128 makes a step of a 90-minute recording 42 s long. */
+const SCRUB_STEP_COUNT = 1_000;
 
 function ScrubBar({ playback }: { playback: Playback }) {
   const { t } = useTranslation('recording');
@@ -23,6 +25,12 @@ function ScrubBar({ playback }: { playback: Playback }) {
   // While a finger holds the thumb, progress events must not move it.
   const [draggedMs, setDraggedMs] = useState<number | null>(null);
   const shownMs = draggedMs ?? playback.positionMs;
+
+  function handleValueChange(valueMs: number) {
+    // A screen reader or a keyboard changes the value without the sliding events.
+    if (draggedMs === null) playback.seekTo(valueMs);
+    setDraggedMs((currentMs) => (currentMs === null ? null : valueMs));
+  }
 
   return (
     <View style={styles.scrubBar}>
@@ -34,12 +42,13 @@ function ScrubBar({ playback }: { playback: Playback }) {
         accessibilityValue={{ text: formatClock(shownMs) }}
         value={shownMs}
         maximumValue={playback.durationMs}
+        step={Math.ceil(playback.durationMs / SCRUB_STEP_COUNT)}
         tapToSeek
         minimumTrackTintColor={palette.accent}
         maximumTrackTintColor={palette.mutedBar}
         thumbTintColor={palette.accent}
         onSlidingStart={setDraggedMs}
-        onValueChange={(valueMs) => setDraggedMs((current) => (current === null ? null : valueMs))}
+        onValueChange={handleValueChange}
         onSlidingComplete={(valueMs) => {
           playback.seekTo(valueMs);
           setDraggedMs(null);

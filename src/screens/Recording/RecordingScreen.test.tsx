@@ -121,6 +121,24 @@ describe('the player', () => {
     expect(getLastSeekSeconds()).toBe(75);
   });
 
+  it('moves to the position that a screen reader sets on the scrub bar', async () => {
+    await renderReadyRecording();
+
+    fireEvent(screen.UNSAFE_getByType(Slider), 'valueChange', 45_000);
+
+    expect(getLastSeekSeconds()).toBe(45);
+  });
+
+  it('stays in position while the scrub bar is being dragged', async () => {
+    await renderReadyRecording();
+    await pressControl(/Topic 3/);
+
+    fireEvent(screen.UNSAFE_getByType(Slider), 'slidingStart', 120_000);
+    fireEvent(screen.UNSAFE_getByType(Slider), 'valueChange', 45_000);
+
+    expect(getLastSeekSeconds()).toBe(120);
+  });
+
   it('offers to load the video again after it fails', async () => {
     await renderReadyRecording();
 
