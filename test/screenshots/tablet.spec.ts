@@ -1,11 +1,13 @@
+import { getSlidesPath } from '@cuelight/domain/firestorePaths';
+import { getAdminFirestore } from '../../functions/src/core/firebaseAdmin';
 import { captureSceneWithText } from '../support/browser/captureScene';
 import { test } from '../support/browser/fixtures';
 import { openLibraryItem } from '../support/browser/library';
 import { createEndedTalk, getSummaryRoute } from '../support/endedTalks';
 import { createPoll, createPollSet } from '../support/polls';
-import { chooseRemoteMenuAction } from '../support/remotePage';
+import { chooseRemoteMenuAction, waitForRemote } from '../support/remotePage';
 import { openPoll } from '../support/sessions';
-import { startTalk } from '../support/talks';
+import { getRemoteRoute, startTalk } from '../support/talks';
 
 // The small size is a tablet in portrait, and the large size one in landscape.
 test.use({ deviceScaleFactor: 1 });
@@ -31,6 +33,19 @@ test('from the Library to the remote', async ({ openApp }) => {
   await captureSceneWithText(page, 'Every week', 'remote', 'tablet');
   await chooseRemoteMenuAction(page, 'Invite the audience');
   await captureSceneWithText(page, 'Scan, or go to', 'invite', 'tablet');
+});
+
+test('speaker notes that are open during a rotation', async ({ openApp }) => {
+  const talk = await startTalk({ pageCount: 10, polls: [{ afterSlideIndex: 4 }] });
+  const speakerNotes = 'Pause on the last bar. Ask the room before you explain the jump. '.repeat(
+    8,
+  );
+  await getAdminFirestore()
+    .doc(`${getSlidesPath(talk.deck.deckId, talk.deck.revisionId)}/0`)
+    .update({ speakerNotes });
+  const page = await waitForRemote(await openApp(talk.presenter, { route: getRemoteRoute(talk) }));
+  await page.getByRole('button', { name: 'Speaker notes' }).click();
+  await captureSceneWithText(page, 'Pause on the last bar', 'notes', 'tablet');
 });
 
 test('the summary', async ({ openApp }) => {
