@@ -8,12 +8,12 @@ import { t } from '../translations';
 function ChoiceList({ run }: { run: PublicRun }) {
   return (
     <>
-      <ul class="poll-options plain-list">
+      <ul class="poll-options plain-list" dir="auto">
         {getOptionLabels(run).map((label, index) => {
           const isCorrect = run.correctChoices?.includes(index);
           return (
             <li key={index} data-correct={isCorrect}>
-              <bdi>{label}</bdi>
+              <span class="option-label">{label}</span>
               {isCorrect && (
                 <span role="img" aria-label={tCommon('poll.correct')}>
                   <Icon path={mdiCheckCircle} size="1.2em" />

@@ -127,7 +127,7 @@
   color: var(--color-muted-text);
 }
 
-.poll-options li span {
+.poll-options li [role='img'] {
   display: flex;
 }
 

@@ -19,7 +19,7 @@ export function ResultBars(props: ResultBarsProps) {
   const { counts, ownChoices, correctChoices } = props;
   const leadingCount = Math.max(1, ...counts);
   return (
-    <ul class="result-bars plain-list">
+    <ul class="result-bars plain-list" dir="auto">
       {props.labels.map((label, index) => {
         const count = counts[index] ?? 0;
         const percentage = getPercentage(count, props.responseCount);
@@ -28,7 +28,7 @@ export function ResultBars(props: ResultBarsProps) {
         return (
           <li key={index} class="result-bar" data-leading={isLeading} data-correct={isCorrect}>
             <span class="result-bar__label">
-              <bdi>{label}</bdi>
+              <span class="option-label">{label}</span>
               {ownChoices?.includes(index) && (
                 <span class="result-bar__own" role="img" aria-label={tCommon('poll.ownAnswer')}>
                   <Icon path={mdiCheckCircle} size="1.1em" />
@@ -37,9 +37,11 @@ export function ResultBars(props: ResultBarsProps) {
               {isCorrect && <Pill tone="success">{tCommon('poll.correct')}</Pill>}
             </span>
             <span class="result-bar__figures">
-              {props.hidesCounts
-                ? formatPercentage(percentage)
-                : `${formatNumber(count)} (${formatPercentage(percentage)})`}
+              <bdi>
+                {props.hidesCounts
+                  ? formatPercentage(percentage)
+                  : `${formatNumber(count)} (${formatPercentage(percentage)})`}
+              </bdi>
             </span>
             <span class="result-bar__track">
               <span class="result-bar__fill" style={{ width: `${percentage}%` }} />

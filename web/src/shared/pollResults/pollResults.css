@@ -1,3 +1,8 @@
+/* Isolates like `<bdi>`, whose text the list's `dir="auto"` would ignore. */
+.option-label {
+  unicode-bidi: plaintext;
+}
+
 .result-bars {
   display: grid;
   gap: 1.1em;
