@@ -7,7 +7,9 @@ import {
 
 import { useLiveDocument } from './useLiveDocument';
 
-export function useReactionCounts(sessionId: string, slideIndex: number): ReactionCounts {
-  const path = getSessionDocumentPath(sessionId, 'reactionCounts', slideIndex);
+/** A `slideIndex` of `null` subscribes to nothing. */
+export function useReactionCounts(sessionId: string, slideIndex: number | null): ReactionCounts {
+  const path =
+    slideIndex === null ? null : getSessionDocumentPath(sessionId, 'reactionCounts', slideIndex);
   return useLiveDocument(path, reactionCountsDocumentSchema).data?.counts ?? EMPTY_REACTION_COUNTS;
 }

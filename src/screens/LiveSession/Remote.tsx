@@ -52,7 +52,7 @@ export function Remote({ remote, session, position, isReconnecting, onEndPress }
 
   const toggleNotesPanel = () => setPanel(panel === 'notes' ? 'polls' : 'notes');
 
-  const renderSlides = ({ stageWidth, showsFullNotes }: OverviewLayout) => (
+  const renderSlides = ({ stageWidth, isStageSmall, showsFullNotes }: OverviewLayout) => (
     <>
       {!isStageCollapsed && (
         <SlideStage
@@ -60,6 +60,7 @@ export function Remote({ remote, session, position, isReconnecting, onEndPress }
           deck={deck}
           slideIndex={slideIndex}
           width={stageWidth}
+          showsReactions={session.areReactionsEnabled && !isStageSmall}
           isReconnecting={isReconnecting}
           onMove={moveBy}
         />
@@ -68,6 +69,7 @@ export function Remote({ remote, session, position, isReconnecting, onEndPress }
         session={session}
         deck={deck}
         slideIndex={slideIndex}
+        showsReactions={session.areReactionsEnabled && isStageSmall}
         areNotesExpanded={panel === 'notes'}
         onNextSlidePress={() => setSheet('slides')}
         onNotesPress={showsFullNotes ? undefined : toggleNotesPanel}

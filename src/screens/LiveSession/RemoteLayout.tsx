@@ -10,12 +10,15 @@ const LANDSCAPE_RESERVED_HEIGHT = 136;
 /** All that portrait needs besides the slide, with a panel that is still usable. */
 const PORTRAIT_RESERVED_HEIGHT = 420;
 const MIN_STAGE_WIDTH = 200;
+const MIN_STAGE_WIDTH_FOR_REACTIONS = 320;
 const MIN_PANEL_WIDTH = 320;
 const LANDSCAPE_OVERVIEW_FRACTION = 0.52;
 const MIN_NOTES_HEIGHT = 120;
 
 export interface OverviewLayout {
   stageWidth: number;
+  /** True where the reactions would cover too much of the slide. */
+  isStageSmall: boolean;
   /** True on a tablet in landscape, where the column continues below the slide. */
   showsFullNotes: boolean;
 }
@@ -53,7 +56,8 @@ export function RemoteLayout({
   );
   const showsFullNotes =
     isLandscape && freeHeight - stageWidth / STAGE_ASPECT_RATIO >= MIN_NOTES_HEIGHT;
-  const layout = { stageWidth, showsFullNotes };
+  const isStageSmall = stageWidth < MIN_STAGE_WIDTH_FOR_REACTIONS;
+  const layout = { stageWidth, isStageSmall, showsFullNotes };
 
   // Both orientations have one tree, so a rotation keeps the state of every part.
   return (

@@ -20,14 +20,15 @@ const REACTION_ICONS: Record<ReactionKind, IconName> = {
   confused: 'help-circle',
 };
 
-/** The slide's reactions as still figures. Only a confused room gets the presenter's attention. */
-export function ReactionsPill({
-  sessionId,
-  slideIndex,
-}: {
+interface ReactionsPillProps {
   sessionId: string;
   slideIndex: number;
-}) {
+  /** `inline` has room for one pill, so the warning replaces the counts. */
+  placement: 'slideCorner' | 'inline';
+}
+
+/** The slide's reactions as still figures. Only a confused room gets the presenter's attention. */
+export function ReactionsPill({ sessionId, slideIndex, placement }: ReactionsPillProps) {
   const { t } = useTranslation('remote');
   const styles = useThemedStyles(createStyles);
   const { haptics } = useDependencies();
@@ -36,6 +37,7 @@ export function ReactionsPill({
   const metrics = useAudienceMetrics(sessionId);
   const isConfused = metrics !== null && isRoomConfused(counts.confused, metrics.audienceCount);
   const kinds = REACTION_KINDS.filter((kind) => counts[kind] > 0);
+  const showsCounts = placement === 'slideCorner' || !isConfused;
 
   useEffect(() => {
     if (isConfused) {
@@ -48,27 +50,29 @@ export function ReactionsPill({
     return null;
   }
   return (
-    <View style={styles.corner}>
-      <View style={styles.pill}>
-        {kinds.map((kind) => (
-          <View
-            key={kind}
-            accessible
-            role="group"
-            aria-label={t(`reactions.${kind}`, { total: formatNumber(counts[kind]) })}
-            style={styles.reaction}
-          >
-            <Icon
-              name={REACTION_ICONS[kind]}
-              size={13}
-              color={kind === 'confused' && isConfused ? 'warning' : 'mutedText'}
-            />
-            <AppText variant="label" maxFontSizeMultiplier={1.3} isTabular>
-              {formatNumber(counts[kind])}
-            </AppText>
-          </View>
-        ))}
-      </View>
+    <View style={styles[placement]}>
+      {showsCounts && (
+        <View style={styles.pill}>
+          {kinds.map((kind) => (
+            <View
+              key={kind}
+              accessible
+              role="group"
+              aria-label={t(`reactions.${kind}`, { total: formatNumber(counts[kind]) })}
+              style={styles.reaction}
+            >
+              <Icon
+                name={REACTION_ICONS[kind]}
+                size={13}
+                color={kind === 'confused' && isConfused ? 'warning' : 'mutedText'}
+              />
+              <AppText variant="label" maxFontSizeMultiplier={1.3} isTabular>
+                {formatNumber(counts[kind])}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      )}
       {isConfused && (
         <View>
           <StatusPill tone="warning" label={t('reactions.roomIsConfused')} />
@@ -80,7 +84,8 @@ export function ReactionsPill({
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    corner: {
+    inline: { alignItems: 'flex-start' },
+    slideCorner: {
       position: 'absolute',
       top: space.sm,
       left: space.sm,
@@ -91,10 +96,11 @@ const createStyles = (palette: Palette) =>
     },
     pill: {
       flexDirection: 'row',
-      gap: space.sm,
+      flexWrap: 'wrap',
+      columnGap: space.sm,
       paddingHorizontal: 9,
       paddingVertical: 3,
-      borderRadius: radius.pill,
+      borderRadius: radius.md,
       backgroundColor: palette.surface,
     },
     reaction: { flexDirection: 'row', alignItems: 'center', gap: 3 },

@@ -1,3 +1,4 @@
+import { REACTION_KINDS } from '@cuelight/domain/reactions';
 import type { Session } from '@cuelight/domain/sessions';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,8 +9,10 @@ import { SlideImage } from '../../../components/SlideImage';
 import { Touchable } from '../../../components/Touchable';
 import type { CachedSlides } from '../../../hooks/useCachedSlides';
 import { useIosAnnouncement } from '../../../hooks/useIosAnnouncement';
+import { useReactionCounts } from '../../../hooks/useReactionCounts';
 import { sizes, space } from '../../../styles/designTokens';
 import { ElapsedTime } from '../ElapsedTime';
+import { ReactionsPill } from './ReactionsPill';
 
 const MAX_ROW_FONT_SCALE = 1.4;
 
@@ -17,6 +20,8 @@ interface SlideInfoRowProps {
   session: Session;
   deck: CachedSlides;
   slideIndex: number;
+  /** A slide's reactions, if it has any, replace the second line of the notes. */
+  showsReactions: boolean;
   areNotesExpanded: boolean;
   onNextSlidePress: () => void;
   /** Absent where the notes are shown in full, which hides their preview. */
@@ -27,6 +32,7 @@ export function SlideInfoRow({
   session,
   deck,
   slideIndex,
+  showsReactions,
   areNotesExpanded,
   onNextSlidePress,
   onNotesPress,
@@ -37,6 +43,8 @@ export function SlideInfoRow({
   const notesText = slide && (slide.speakerNotes || t('slides.noNotes'));
   const isLastSlide = slideIndex === session.pageCount - 1;
   const counterText = `${slideIndex + 1} / ${session.pageCount}`;
+  const reactionCounts = useReactionCounts(session.id, showsReactions ? slideIndex : null);
+  const hasReactions = REACTION_KINDS.some((kind) => reactionCounts[kind] > 0);
   useIosAnnouncement(counterText);
 
   return (
@@ -77,7 +85,7 @@ export function SlideInfoRow({
             <AppText
               variant="caption"
               color={areNotesExpanded ? 'accent' : 'mutedText'}
-              numberOfLines={2}
+              numberOfLines={hasReactions ? 1 : 2}
               maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
               style={styles.notesText}
             >
@@ -89,6 +97,11 @@ export function SlideInfoRow({
               color={areNotesExpanded ? 'accent' : 'mutedText'}
             />
           </Touchable>
+        )}
+        {hasReactions && (
+          <View style={onNotesPress && styles.reactionsOverNotes}>
+            <ReactionsPill sessionId={session.id} slideIndex={slideIndex} placement="inline" />
+          </View>
         )}
       </View>
     </View>
@@ -103,4 +116,6 @@ const styles = StyleSheet.create({
   counterRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   notes: { flexDirection: 'row', alignItems: 'flex-start', minHeight: sizes.minTouchTarget },
   notesText: { flex: 1 },
+  // Overlaps the empty half of the notes' touch target, so the row keeps its height.
+  reactionsOverNotes: { marginTop: -sizes.minTouchTarget / 2, pointerEvents: 'none' },
 });

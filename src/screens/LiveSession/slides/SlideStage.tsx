@@ -21,6 +21,7 @@ interface SlideStageProps {
   deck: CachedSlides;
   slideIndex: number;
   width: number;
+  showsReactions: boolean;
   isReconnecting: boolean;
   onMove: (slideCount: number) => void;
 }
@@ -30,6 +31,7 @@ export function SlideStage({
   deck,
   slideIndex,
   width,
+  showsReactions,
   isReconnecting,
   onMove,
 }: SlideStageProps) {
@@ -53,8 +55,8 @@ export function SlideStage({
           testID="current-slide"
         />
       </SlideGestures>
-      {session.areReactionsEnabled && (
-        <ReactionsPill sessionId={session.id} slideIndex={slideIndex} />
+      {showsReactions && (
+        <ReactionsPill sessionId={session.id} slideIndex={slideIndex} placement="slideCorner" />
       )}
       {slide?.video && !session.isScreenBlank && isFocused && (
         <SlideVideo key={slideIndex} video={slide.video} />
