@@ -35,6 +35,7 @@ import {
   startSession,
   type StartedSession,
 } from '../support/sessions';
+import { LONGEST_OPTIONS, LONGEST_QUESTION } from '../support/storedResults';
 import { getRemoteRoute, startTalk, storeQuestions } from '../support/talks';
 
 const LONG_QUESTION =
@@ -130,6 +131,22 @@ test('the sheets of the remote', async ({ openApp }) => {
   await captureSceneWithText(page, 'End this session?', 'end-confirmation');
   await endSession(talk.presenter, talk);
   await captureSceneWithText(page, 'This session has ended', 'ended-elsewhere');
+});
+
+test('the longest poll, and every kind of reaction', async ({ openApp }) => {
+  const talk = await startTalk({
+    polls: [{ question: LONGEST_QUESTION, options: LONGEST_OPTIONS }],
+  });
+  await getAdminFirestore()
+    .doc(getSessionDocumentPath(talk.sessionId, 'reactionCounts', 0))
+    .set({ counts: { like: 128, love: 46, insight: 31, confused: 1, share: 0 } });
+  await openPoll(talk.presenter, talk, talk.polls[0].id);
+  const page = await waitForRemote(await openApp(talk.presenter, { route: getRemoteRoute(talk) }));
+  await captureSceneWithText(page, '128', 'poll-longest');
+  await captureScene(page, 'poll-longest-landscape', 'appLandscape');
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(page.getByRole('button', { name: 'Close poll' })).toBeInViewport({ ratio: 1 });
 });
 
 test('a full room with reactions and leads', async ({ openApp }) => {

@@ -1,7 +1,7 @@
 import type { PublicRun } from '@cuelight/domain/pollRuns';
 import type { Session } from '@cuelight/domain/sessions';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -15,6 +15,9 @@ import { RunResults } from './RunResults';
 import type { PollControls } from './usePollControls';
 
 const COUNTDOWN_WARNING_SECONDS = 5;
+/** In a shorter window, or with more options, a button below the results is out of view. */
+const MIN_TALL_WINDOW_HEIGHT = 750;
+const MAX_SHORT_POLL_OPTION_COUNT = 4;
 
 interface RunCardProps {
   session: Session;
@@ -30,6 +33,8 @@ export function RunCard({ session, run, controls }: RunCardProps) {
   const hasTimedOut = useHasDeadlinePassed(run.closesAt);
   const isOpen = run.state === 'open' && !hasTimedOut;
   const canReveal = run.isQuiz && run.correctChoices === null;
+  const isWindowShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const isMainActionFirst = isWindowShort || run.options.length > MAX_SHORT_POLL_OPTION_COUNT;
   const buttonProps = { size: 'small', isDisabled: controls.isOffline } as const;
 
   const resultsButton = (
@@ -83,7 +88,12 @@ export function RunCard({ session, run, controls }: RunCardProps) {
   return (
     <View style={styles.card}>
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="bodyBold" style={styles.question}>
+        <AppText
+          role="heading"
+          variant="bodyBold"
+          numberOfLines={isWindowShort && !isSurvey ? 2 : undefined}
+          style={styles.question}
+        >
           {run.question}
         </AppText>
         {!isOpen && <StatusPill label={t('polls.closed')} />}
@@ -93,6 +103,7 @@ export function RunCard({ session, run, controls }: RunCardProps) {
         sessionId={session.id}
         runId={run.id}
         audienceKind={isSurvey ? 'joined' : 'connected'}
+        isSummaryFirst={isMainActionFirst && !isSurvey}
       >
         {getMainAction()}
       </RunResults>

@@ -18,11 +18,19 @@ interface RunResultsProps {
   runId: string;
   /** Whom to compare the number of answers with. Absent for a past run. */
   audienceKind?: 'connected' | 'joined';
+  /** Puts the number of answers and `children` above the results instead of below them. */
+  isSummaryFirst?: boolean;
   /** Shown beside the number of answers. */
   children?: ReactNode;
 }
 
-export function RunResults({ sessionId, runId, audienceKind, children }: RunResultsProps) {
+export function RunResults({
+  sessionId,
+  runId,
+  audienceKind,
+  isSummaryFirst = false,
+  children,
+}: RunResultsProps) {
   const { t } = useTranslation('remote');
   const getErrorMessage = useErrorMessage();
   const { data: run, error, isLoading } = usePollRun(sessionId, runId);
@@ -36,8 +44,18 @@ export function RunResults({ sessionId, runId, audienceKind, children }: RunResu
       : t('polls.answeredOf', { responseCount, total });
   }
 
+  const summary = (
+    <View style={[styles.summary, isSummaryFirst ? styles.summaryAbove : styles.summaryBelow]}>
+      <AppText variant="caption" color="mutedText" isTabular style={styles.responseCount}>
+        {run && describeResponses(run.responseCount)}
+      </AppText>
+      {children}
+    </View>
+  );
+
   return (
     <>
+      {isSummaryFirst && summary}
       {isLoading && (
         <SkeletonGroup>
           <SkeletonBlock style={styles.skeleton} />
@@ -53,25 +71,21 @@ export function RunResults({ sessionId, runId, audienceKind, children }: RunResu
       {run?.type === 'open' && run.responseCount > 0 && (
         <AllAnswersButton sessionId={sessionId} runId={runId} question={run.question} />
       )}
-      <View style={styles.footer}>
-        <AppText variant="caption" color="mutedText" isTabular style={styles.responseCount}>
-          {run && describeResponses(run.responseCount)}
-        </AppText>
-        {children}
-      </View>
+      {!isSummaryFirst && summary}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   skeleton: { height: 120 },
-  footer: {
+  summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.sm,
     minHeight: sizes.minTouchTarget,
-    marginTop: space.xs,
   },
+  summaryAbove: { marginTop: -space.sm },
+  summaryBelow: { marginTop: space.xs },
   responseCount: { flexGrow: 1 },
 });
