@@ -234,6 +234,8 @@ test('a ready recording', async ({ openApp, openWebPage }) => {
   await captureSceneWithText(page, 'Only you can watch', 'ready-private');
   const url = getRecordingUrl(testStack.webUrl, await shareRecording(presenter, id));
   await pressButton(page, /Slide 2$/);
+  // react-native-video's web player leaves play() rejected and unhandled if a pause interrupts it.
+  await page.waitForFunction(() => document.querySelector('video')?.played.length);
   await pressButton(page, 'Pause');
   await captureSceneWithText(page, 'Stop sharing', 'ready-shared');
   await pressButton(page, 'Delete recording');

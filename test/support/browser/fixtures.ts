@@ -29,7 +29,11 @@ export const test = baseTest.extend<Fixtures>({
       const context = await browser.newContext(options);
       const removeListenTargets = trackListenTargets(context);
       closeCallbacks.push(() => context.close().then(removeListenTargets));
-      context.on('weberror', (webError) => pageErrors.push(String(webError.error().stack)));
+      context.on('weberror', (webError) => {
+        // A DOMException has an empty stack.
+        const { stack, name, message } = webError.error();
+        pageErrors.push(stack || `${name}: ${message}`);
+      });
       context.on('console', (message) => {
         if (message.text().includes('Content Security Policy')) {
           pageErrors.push(message.text());
