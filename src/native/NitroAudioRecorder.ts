@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { AppRegistry, Platform } from 'react-native';
 import {
   AudioEncoderAndroidType,
   AudioSourceAndroidType,
@@ -35,6 +35,10 @@ const WATCHDOG_INTERVAL_MS = 1_000;
 const MAX_TICKS_WITHOUT_PROGRESS = 3;
 const DIGITAL_SILENCE_DBFS = -160;
 const IOS_SEGMENT_ROTATION_MS = 3 * 60_000;
+
+// Android's recordingService starts and finishes this task, which keeps timers running while the
+// screen is locked. Without timers, Firestore delivers no slide change and no end of the session.
+AppRegistry.registerHeadlessTask('Recording', () => () => new Promise(() => undefined));
 
 /** On iOS, nitro-sound's progress timer pauses during scrolling while the recorder continues. */
 function isProgressTimerPaused(): boolean {

@@ -199,7 +199,6 @@ export class RecordingController {
     return segment.getPositionMs() >= rotationMs || (!!recording && isFull(recording));
   }
 
-  // Progress events drive every check, because timers do not run in a backgrounded Android app.
   private handleProgress({ positionMs, level }: SegmentProgress): void {
     const { capture } = this;
     if (!capture) return;
