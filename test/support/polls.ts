@@ -1,7 +1,8 @@
-import { getPollSetPath, getPollsPath } from '@cuelight/domain/firestorePaths';
+import { getPollSetPath } from '@cuelight/domain/firestorePaths';
 import type { Poll } from '@cuelight/domain/polls';
 import { POLL_TYPE_TRAITS } from '@cuelight/domain/pollTypes';
-import { doc, increment, serverTimestamp, setDoc, writeBatch } from 'firebase/firestore';
+import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { savePoll } from '../../src/services/library/pollWrites';
 import { createId } from './clients';
 import type { Presenter } from './presenters';
 
@@ -32,6 +33,7 @@ export async function createPoll(
 ): Promise<Poll> {
   const type = fields.type ?? 'multi';
   const poll = {
+    id: createId(),
     ownerId: presenter.uid,
     afterSlideIndex: null,
     order: createdPollCount++,
@@ -47,10 +49,6 @@ export async function createPoll(
     quiz: null,
     ...fields,
   };
-  const id = createId();
-  await writeBatch(presenter.firestore)
-    .set(doc(presenter.firestore, getPollsPath(pollSetId), id), poll)
-    .update(doc(presenter.firestore, getPollSetPath(pollSetId)), { pollCount: increment(1) })
-    .commit();
-  return { id, ...poll };
+  await savePoll(presenter.firestore, pollSetId, poll);
+  return poll;
 }
