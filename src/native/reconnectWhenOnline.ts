@@ -1,6 +1,7 @@
-import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
+import type { Firestore } from 'firebase/firestore';
 
 import type { NetworkMonitor } from '../services/device/NetworkMonitor';
+import { restartConnection } from '../services/restartConnection';
 
 /**
  * In a browser the SDK reconnects on the `online` event. React Native has no such event, so the
@@ -9,9 +10,9 @@ import type { NetworkMonitor } from '../services/device/NetworkMonitor';
 export function reconnectWhenOnline(firestore: Firestore, networkMonitor: NetworkMonitor): void {
   networkMonitor.subscribe((isOnline) => {
     if (isOnline) {
-      disableNetwork(firestore)
-        .then(() => enableNetwork(firestore))
-        .catch((error: unknown) => console.warn('Firestore could not reconnect', error));
+      restartConnection(firestore).catch((error: unknown) =>
+        console.warn('Firestore could not reconnect', error),
+      );
     }
   });
 }

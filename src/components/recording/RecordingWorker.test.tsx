@@ -1,7 +1,7 @@
 import { deleteRecordingOperation } from '@cuelight/domain/operations/recordings';
 import { screen } from '@testing-library/react-native';
 import { signInWithEmailAndPassword, signOut } from 'firebase/auth';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { disableNetwork } from 'firebase/firestore';
 
 import { waitUntil } from '../../../dev/waitUntil';
 import {
@@ -69,7 +69,6 @@ describe('a recorded talk', () => {
     await screen.findByText('2 / 3');
     await endSession(talk.presenter, talk);
     device.networkMonitor.setOnline(true);
-    await enableNetwork(device.firebase.firestore);
 
     expect((await waitForSubmission(talk)).segments[0].slideTimeline).toEqual([
       { index: 0, atMs: 0 },

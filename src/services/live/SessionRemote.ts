@@ -2,16 +2,10 @@ import type { PublicSlide } from '@cuelight/domain/decks';
 import { OperationError } from '@cuelight/domain/errors';
 import { getSessionPath } from '@cuelight/domain/firestorePaths';
 import { sessionSchema, type Session } from '@cuelight/domain/sessions';
-import {
-  disableNetwork,
-  doc,
-  enableNetwork,
-  onSnapshot,
-  type DocumentSnapshot,
-  type Firestore,
-} from 'firebase/firestore';
+import { doc, onSnapshot, type DocumentSnapshot, type Firestore } from 'firebase/firestore';
 
 import type { NetworkMonitor } from '../device/NetworkMonitor';
+import { restartConnection } from '../restartConnection';
 import { parseSnapshot } from '../subscriptions';
 import { ConnectionWatchdog, type ConnectionStatus } from './ConnectionWatchdog';
 import { writeSlideChange } from './sessionWrites';
@@ -175,8 +169,7 @@ export class SessionRemote {
 
   private async restartConnection(): Promise<void> {
     try {
-      await disableNetwork(this.options.firestore);
-      await enableNetwork(this.options.firestore);
+      await restartConnection(this.options.firestore);
     } catch (error) {
       this.reportError(error);
     }

@@ -1,5 +1,5 @@
-import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
 import type { FirebaseServices } from '../../../../src/services/firebaseServices';
+import { restartConnection } from '../../../../src/services/restartConnection';
 import { ConnectionMonitor } from './ConnectionMonitor';
 import { createPresenceServer } from './createPresenceServer';
 import {
@@ -13,14 +13,9 @@ import { Outbox } from './Outbox';
 import { getStoredEntries, isAnswerCounted } from './outboxEntries';
 import { Presence } from './Presence';
 
-async function restartStreams(firestore: Firestore): Promise<void> {
-  await disableNetwork(firestore);
-  await enableNetwork(firestore);
-}
-
 /** Joins the session with `code` and resumes what was pending. It lives as long as the page. */
 export function connectParticipant(firebase: FirebaseServices, code: string) {
-  const connection = new ConnectionMonitor(() => void restartStreams(firebase.firestore));
+  const connection = new ConnectionMonitor(() => void restartConnection(firebase.firestore));
   const presence = new Presence(createPresenceServer(firebase, code, connection));
   const context = { firebase, presence, connection };
   const stored = getStoredEntries(code);
