@@ -267,6 +267,10 @@ service cloud.firestore {
           && request.resource.data.shownAt == request.time;
       }
 
+      match /phones/{deviceId} {
+        allow create, update: if isSessionOwner() && request.resource.data.size() == 0;
+      }
+
       match /metrics/audience {
         allow get: if isSessionOwner() || isPairedProjector();
       }

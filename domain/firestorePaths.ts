@@ -22,6 +22,7 @@ export type SessionCollection =
   | 'feedback'
   | 'metrics'
   | 'participants'
+  | 'phones'
   | 'pollRuns'
   | 'projectorResults'
   | 'publicResults'

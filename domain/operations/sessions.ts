@@ -29,8 +29,10 @@ export const endSessionOperation = defineOperation({
   name: 'endSession',
   access: 'presenter',
   input: sessionInputSchema.extend({
-    /** null from a device that cannot know whether the phone is recording. */
+    /** Whether the calling phone holds audio that it has not submitted. null from the web page. */
     hasPendingRecording: z.boolean().nullable().default(null),
+    /** The calling phone's id in the session's `phones`. */
+    deviceId: z.string().max(64).nullable().default(null),
   }),
   output: emptySchema,
 });

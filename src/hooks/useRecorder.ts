@@ -1,13 +1,17 @@
 import { sumDurationsMs } from '@cuelight/domain/recordings';
+import type { Session } from '@cuelight/domain/sessions';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 
+import { useDependencies } from '../contexts/DependenciesProvider';
 import { useRecordingServices } from '../contexts/RecordingProvider';
+import { registerPhone } from '../services/live/sessionWrites';
 import {
   isKnownToServer,
   isOpen,
   type LocalRecording,
 } from '../services/recording/localRecordings';
 import type { RecorderNotice } from '../services/recording/RecordingController';
+import { useAppSelector } from '../store/hooks';
 import { useLocalRecordings } from './useLocalRecordings';
 
 /** The session's recording that is being captured or is paused. */
@@ -39,6 +43,19 @@ export function useRemoteSlideLogging(sessionId: string, slideIndex: number): vo
     return () => setRemoteSessionId(null);
   }, [sessionId, setRemoteSessionId]);
   useEffect(() => controller.logSlide(sessionId, slideIndex), [controller, sessionId, slideIndex]);
+}
+
+/** Registers when the remote opens, because the phone may be offline by the time it records. */
+export function usePhoneRegistration({ id, canRecord }: Pick<Session, 'id' | 'canRecord'>): void {
+  const { firestore } = useDependencies().firebase;
+  const deviceId = useAppSelector((state) => state.remote.deviceId);
+
+  useEffect(() => {
+    if (!canRecord) return;
+    registerPhone(firestore, id, deviceId).catch((error: unknown) =>
+      console.warn(`Cannot register deviceId ${deviceId} with sessionId ${id}`, error),
+    );
+  }, [firestore, id, canRecord, deviceId]);
 }
 
 /**

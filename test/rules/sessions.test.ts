@@ -130,6 +130,15 @@ describe('slide changes', () => {
   });
 });
 
+describe('phones', () => {
+  describePermission('registering', ['owner'], (firestore) =>
+    setDoc(doc(firestore, 'sessions/session/phones/device'), {}),
+  );
+
+  it('denies a registration with a field', () =>
+    assertFails(setDoc(doc(firestoreByRole.owner, 'sessions/session/phones/device'), { a: 1 })));
+});
+
 describe('settings', () => {
   describePermission('changing', ['owner'], (firestore) =>
     updateSession(firestore, { isScreenBlank: true, identityRequirement: 'studentId' }),

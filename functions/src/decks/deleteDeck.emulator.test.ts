@@ -12,6 +12,7 @@ import { getRecordingPath } from '@cuelight/domain/recordings';
 import { Timestamp } from 'firebase-admin/firestore';
 import { collection, getDocs } from 'firebase/firestore';
 import { describe, expect, it } from 'vitest';
+import { registerPhone } from '../../../src/services/live/sessionWrites';
 import { createId } from '../../../test/support/clients';
 import {
   getCaller,
@@ -102,6 +103,28 @@ describe("a deleted deck's slides", () => {
     await getAdminFirestore().doc(getSessionPath(sessionId)).update({ endedAt });
     await releaseUnpinnedRevisions(presenter.uid, deck.deckId);
     expect(await getSlides(deck)).toEqual([]);
+  });
+
+  it("wait for a second phone's recording after the first phone's is ready", async () => {
+    const presenter = await createPresenter({ plan: 'pro' });
+    const deck = await createReadyDeck(presenter);
+    const { sessionId } = await startSession(presenter, deck.deckId);
+    await registerPhone(presenter.firestore, sessionId, 'first');
+    await registerPhone(presenter.firestore, sessionId, 'second');
+    const ending = { sessionId, hasPendingRecording: true, deviceId: 'first' };
+    await presenter.call(endSessionOperation, ending);
+    const recordingId = createId();
+    await presenter.call(submitRecordingOperation, {
+      recordingId,
+      recordedAtMs: Date.now(),
+      sessionId,
+      segments: [{ byteCount: 10, durationMs: 1000, slideTimeline: [{ index: 0, atMs: 0 }] }],
+    });
+    await getAdminFirestore().doc(getRecordingPath(recordingId)).update({ status: 'ready' });
+
+    await deleteDeck.run({ deckId: deck.deckId }, getCaller(presenter));
+
+    expect(await getSlides(deck)).toEqual(deck.slides);
   });
 
   it('stay until their recording is ready', async () => {

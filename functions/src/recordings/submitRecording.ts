@@ -7,6 +7,7 @@ import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestor
 import { countDocuments, getOwnedDocument } from '../core/documents';
 import { getAdminFirestore } from '../core/firebaseAdmin';
 import { implementOperation } from '../core/implementOperation';
+import { listPhoneIds } from '../sessions/sessionLookup';
 import { findRecording, getRecordingCollection, type RecordingFields } from './recordingDocuments';
 
 /** The session keeps the right that it started with, whatever has become of it or of the plan. */
@@ -65,8 +66,8 @@ export const submitRecording = implementOperation(
         recordedAt: Timestamp.fromMillis(clampToSession(recordedAtMs, session)),
         updatedAt: FieldValue.serverTimestamp(),
       });
-      // From here on the recording pins the revision itself.
-      if (session.isAwaitingRecording) {
+      // From here on the recording pins the revision itself. A second phone may hold another one.
+      if (session.isAwaitingRecording && (await listPhoneIds(sessionId)).length <= 1) {
         transaction.update(firestore.doc(sessionPath), { isAwaitingRecording: false });
       }
     });

@@ -19,7 +19,7 @@ import { recountResponses } from '../polls/recountResponses';
 import { scoreQuizRuns } from '../polls/scoreQuizRuns';
 import { closeRun, listOpenRuns, listRuns, updateRuns } from '../polls/runDocuments';
 import { recountAudience } from './audienceCounts';
-import { getOwnedSession } from './sessionLookup';
+import { getOwnedSession, listPhoneIds } from './sessionLookup';
 
 export async function markSessionEnded(
   sessionId: string,
@@ -107,6 +107,7 @@ export async function finishSession(
 
 export const endSession = implementOperation(endSessionOperation, async (input, caller) => {
   await getOwnedSession(input.sessionId, caller.uid);
-  await finishSession(input.sessionId, input.hasPendingRecording);
+  const hasOtherPhone = (await listPhoneIds(input.sessionId)).some((id) => id !== input.deviceId);
+  await finishSession(input.sessionId, hasOtherPhone ? null : input.hasPendingRecording);
   return {};
 });

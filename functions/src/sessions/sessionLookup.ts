@@ -70,6 +70,12 @@ export function getOwnedSession(
   return getOwnedDocument(sessionSchema, getSessionPath(sessionId), ownerId, transaction);
 }
 
+/** The phones that opened the session's remote. Any of them can record, also while offline. */
+export async function listPhoneIds(sessionId: string): Promise<string[]> {
+  const { docs } = await getSessionCollection(sessionId, 'phones').get();
+  return docs.map(({ id }) => id);
+}
+
 export function assertSessionIsLive(session: Session): void {
   if (hasSessionEnded(session, Date.now())) {
     throw new OperationError('sessionEnded', `Session ${session.id} has ended`);

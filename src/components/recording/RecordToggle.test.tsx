@@ -1,10 +1,15 @@
 import { MAX_RECORDING_DURATION_MS } from '@cuelight/domain/plans';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { renderRecordingRemote, startCapture } from '../../../test/support/jest/recordingSteps';
+import {
+  endSessionOnRemote,
+  renderRecordingRemote,
+  startCapture,
+} from '../../../test/support/jest/recordingSteps';
 import { renderRemote } from '../../../test/support/jest/remoteSteps';
 import { pressControl } from '../../../test/support/jest/screenSteps';
 import { setPlan } from '../../../test/support/presenters';
+import { endSession, getSession } from '../../../test/support/sessions';
 import { startTalk, waitForRoomSlide } from '../../../test/support/talks';
 import { LIMIT_WARNING_MS } from '../../services/recording/RecordingController';
 
@@ -118,5 +123,32 @@ describe('while recording', () => {
 
     expect(await screen.findByText(/^It reached the limit of 90 minutes/)).toBeOnTheScreen();
     expect(audioRecorder.isCapturing).toBe(false);
+  });
+});
+
+describe('the end of a session that can be recorded', () => {
+  /** The slide change is written after the phone's registration, so the server has both. */
+  async function presentOnPhone() {
+    const talk = await startTalk({ plan: 'pro' });
+    await renderRemote(talk);
+    await pressControl('Next slide');
+    await waitForRoomSlide(talk, 1);
+    return talk;
+  }
+
+  it('awaits a recording when a second phone, which has none, ends it', async () => {
+    const talk = await presentOnPhone();
+
+    await endSession(talk.presenter, talk);
+
+    expect((await getSession(talk)).isAwaitingRecording).toBe(true);
+  });
+
+  it('awaits no recording when its only phone, which has none, ends it', async () => {
+    const talk = await presentOnPhone();
+
+    await endSessionOnRemote();
+
+    expect((await getSession(talk)).isAwaitingRecording).toBe(false);
   });
 });

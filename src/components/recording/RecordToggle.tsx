@@ -6,6 +6,7 @@ import { useRecordingServices } from '../../contexts/RecordingProvider';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import {
   useOpenRecording,
+  usePhoneRegistration,
   useRecorderNotice,
   useRemoteSlideLogging,
 } from '../../hooks/useRecorder';
@@ -32,6 +33,7 @@ export function RecordToggle({ session, slideIndex }: RecordToggleProps) {
   const [refusal, setRefusal] = useState<RecorderDialogKind | null>(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   useRemoteSlideLogging(session.id, slideIndex);
+  usePhoneRegistration(session);
 
   const isOwnNotice = notice?.sessionId === session.id;
   const dialogKind = refusal ?? (isOwnNotice && notice.kind !== 'limitNear' ? notice.kind : null);

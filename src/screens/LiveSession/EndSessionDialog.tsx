@@ -9,15 +9,21 @@ import { PausedRecordingBanner } from '../../components/recording/PausedRecordin
 import { useDependencies } from '../../contexts/DependenciesProvider';
 import { useStopRecording } from '../../hooks/useRecorder';
 import { callOperation } from '../../services/callOperation';
+import { useAppSelector } from '../../store/hooks';
 
 export function useEndSession(sessionId: string) {
   const { functions } = useDependencies().firebase;
+  const deviceId = useAppSelector((state) => state.remote.deviceId);
   const stopRecording = useStopRecording(sessionId);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const mutation = useMutation({
     mutationFn: async () => {
       const { hasPendingRecording } = await stopRecording();
-      await callOperation(functions, endSessionOperation, { sessionId, hasPendingRecording });
+      await callOperation(functions, endSessionOperation, {
+        sessionId,
+        hasPendingRecording,
+        deviceId,
+      });
     },
     onSuccess: () => setIsDialogVisible(false),
   });

@@ -9,6 +9,7 @@ import {
   collection,
   doc,
   serverTimestamp,
+  setDoc,
   updateDoc,
   writeBatch,
   type Firestore,
@@ -57,4 +58,13 @@ export function updateSessionSettings(
     ...settings,
     lastActiveAt: serverTimestamp(),
   });
+}
+
+/** Tells the server that this phone may record, so that an ending elsewhere keeps the slides. */
+export function registerPhone(
+  firestore: Firestore,
+  sessionId: string,
+  deviceId: string,
+): Promise<void> {
+  return setDoc(doc(firestore, getSessionDocumentPath(sessionId, 'phones', deviceId)), {});
 }
