@@ -25,6 +25,12 @@ export function useLeadPages() {
   );
 }
 
+/** True if so many leads arrived after the fetch that some may be in neither list. */
+function hasGapBetween(recentLeads: Lead[], fetchedLeads: Lead[]): boolean {
+  const oldestRecentMs = recentLeads.at(-1)?.createdAt ?? 0;
+  return recentLeads.length >= PAGE_SIZE && oldestRecentMs > (fetchedLeads[0]?.createdAt ?? 0);
+}
+
 /**
  * Loads every lead at the first search and keeps them, so that later searches are local.
  * `recentLeads` is the live first page, which has the leads that arrived or changed since.
@@ -38,6 +44,7 @@ export function useLeadSearch(searchText: string, recentLeads: Lead[] | undefine
   const {
     data: fetchedLeads,
     error,
+    isFetching,
     refetch,
   } = useQuery({
     queryKey: ALL_LEADS_QUERY_KEY,
@@ -45,6 +52,12 @@ export function useLeadSearch(searchText: string, recentLeads: Lead[] | undefine
     enabled: isSearching,
     staleTime: ALL_LEADS_STALE_TIME_MS,
   });
+  const hasGap = !!recentLeads && !!fetchedLeads && hasGapBetween(recentLeads, fetchedLeads);
+  const needsRefetch = isSearching && hasGap && !isFetching && !error;
+  useEffect(() => {
+    if (needsRefetch) void refetch();
+  }, [needsRefetch, refetch]);
+
   const leads = useMemo(() => {
     const recentIds = new Set(recentLeads?.map((lead) => lead.id));
     return (
@@ -55,16 +68,16 @@ export function useLeadSearch(searchText: string, recentLeads: Lead[] | undefine
     );
   }, [fetchedLeads, recentLeads]);
   const [matches, setMatches] = useState<Lead[]>();
-  if (!isSearching && matches) setMatches(undefined);
+  if ((!isSearching || hasGap) && matches) setMatches(undefined);
 
   useEffect(() => {
-    if (!leads || !isSearching) return undefined;
+    if (!leads || !isSearching || hasGap) return undefined;
     const controller = new AbortController();
     searchLeads(leads, searchText, controller.signal).then((foundLeads) => {
       if (!controller.signal.aborted) setMatches(foundLeads);
     }, showErrorToast);
     return () => controller.abort();
-  }, [leads, isSearching, searchText, showErrorToast]);
+  }, [leads, isSearching, hasGap, searchText, showErrorToast]);
 
   return { isSearching, matches, error, retry: () => void refetch() };
 }

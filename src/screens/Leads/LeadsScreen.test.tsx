@@ -40,6 +40,19 @@ it('finds a misspelt name beyond the first page', async () => {
   expect(await screen.findByText('Katharina')).toBeOnTheScreen();
 });
 
+it('finds a lead that arrived after the previous search and has left the first page', async () => {
+  const account = await createPresenter({ plan: 'pro' });
+  await storeLeads(account, [{ name: 'Sam', createdAt: new Date(2020, 0) }]);
+  await renderApp({ account, route: LEADS_ROUTE });
+  await screen.findByText('Sam');
+  searchFor('katharina');
+  await screen.findByText('No matching leads');
+
+  await storeLeads(account, [...Array(50).fill({}), { name: 'Katharina' }]);
+
+  expect(await screen.findByText('Katharina')).toBeOnTheScreen();
+});
+
 it('says when nothing matches', async () => {
   await renderLeads([{}]);
 
