@@ -52,15 +52,28 @@ it('keeps both leads when a second person uses the same device', async () => {
   expect(await listLeads(presenter)).toHaveLength(2);
 });
 
-it('adds to the lead, but replaces nothing, when another browser gives the same address', async () => {
+it('adds a phone number that the same person gives in another browser', async () => {
   const { presenter, session } = await startLiveSession();
   await submitLead(await createVisitor(session), LEAD);
   await submitLead(await createVisitor(session), {
-    name: 'Other',
+    name: 'sam',
     email: 'SAM@example.com',
     phone: '1234567',
   });
   expect(await listLeads(presenter)).toMatchObject([{ ...LEAD, phone: '1234567' }]);
+});
+
+it.each([
+  ['phone number', { phone: '7654321' }],
+  ['name', { name: 'Other' }],
+])('keeps both leads when another browser gives the address with another %s', async (_, change) => {
+  const { presenter, session } = await startLiveSession();
+  const firstLead = { ...LEAD, phone: '1234567' };
+  const secondLead = { ...firstLead, ...change };
+  await submitLead(await createVisitor(session), firstLead);
+  await submitLead(await createVisitor(session), secondLead);
+  const leads = (await listLeads(presenter)).sort((a, b) => a.createdAt - b.createdAt);
+  expect(leads).toMatchObject([firstLead, secondLead]);
 });
 
 it('deletes a lead only for its owner', async () => {

@@ -19,6 +19,13 @@ function isSamePerson(first: Contact, second: Contact): boolean {
   return fields.some((field) => first[field] !== null && first[field] === second[field]);
 }
 
+/** True if `storedLead` can take `contact` without either of them losing a detail. */
+function canMerge(storedLead: Contact, contact: Contact): boolean {
+  const hasPhoneConflict =
+    storedLead.phone !== null && contact.phone !== null && storedLead.phone !== contact.phone;
+  return !hasPhoneConflict && storedLead.name.toLowerCase() === contact.name.toLowerCase();
+}
+
 export const submitLead = implementOperation(
   submitLeadOperation,
   async ({ code, language, lead }, caller) => {
@@ -42,8 +49,10 @@ export const submitLead = implementOperation(
 
     if (ownLead === null && lead.email !== null) {
       const sameEmail = leads.where('sessionId', '==', session.id).where('email', '==', lead.email);
-      const [earlierLead] = await queryDocuments(leadSchema, sameEmail.limit(1));
-      // The same address from another browser. It may be someone else, so nothing is replaced.
+      // Another browser may be someone else's, so details that conflict become a second lead.
+      const earlierLead = (await queryDocuments(leadSchema, sameEmail)).find((storedLead) =>
+        canMerge(storedLead, lead),
+      );
       if (earlierLead) {
         await leads
           .doc(earlierLead.id)
