@@ -20,6 +20,9 @@ export const createAudienceToken = implementOperation(
       throw new OperationError('rateLimited', `Session has issued ${maxTokenCount} tokens`);
     }
     const { id: tokenId } = await tokens.add({});
-    return { customToken: await getAdminAuth().createCustomToken(`audience-${tokenId}`) };
+    // Otherwise the browser's sign-in would create the account, from the address that is over its
+    // sign-up quota. The Admin SDK has no such quota.
+    const { uid } = await getAdminAuth().createUser({ uid: `audience-${tokenId}` });
+    return { customToken: await getAdminAuth().createCustomToken(uid) };
   },
 );

@@ -6,7 +6,7 @@ import {
 } from '@cuelight/domain/operations/sessions';
 import { getAudienceMetricsPath } from '@cuelight/domain/firestorePaths';
 import { FieldValue } from 'firebase-admin/firestore';
-import { signInWithCustomToken } from 'firebase/auth';
+import { getAdditionalUserInfo, signInWithCustomToken } from 'firebase/auth';
 import { describe, expect, it } from 'vitest';
 import { createClient } from '../../../test/support/clients';
 import {
@@ -171,6 +171,14 @@ describe('createAudienceToken', () => {
     expect(await client.call(joinSessionOperation, { code: session.code })).toMatchObject({
       sessionId,
     });
+  });
+
+  it("creates the account itself, so that signing in is no sign-up from the venue's address", async () => {
+    const { session } = await startLiveSession();
+    const client = createClient();
+    const { customToken } = await client.call(createAudienceTokenOperation, { code: session.code });
+    const credential = await signInWithCustomToken(client.auth, customToken);
+    expect(getAdditionalUserInfo(credential)?.isNewUser).toBe(false);
   });
 
   it('stops after a bounded number of tokens for one session', async () => {
