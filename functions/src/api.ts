@@ -45,9 +45,10 @@ export const audienceApi = createApi(
   { memory: '512MiB', minInstances: 1 },
 );
 
+// A room past the sign-up quota, together with the hashing of sign-in codes, can exceed 256 MiB.
 export const publicApi = createApi(
   'public',
   identifyPublicCaller,
   features.flatMap((feature) => feature.public ?? []),
-  {},
+  { memory: '512MiB' },
 );
