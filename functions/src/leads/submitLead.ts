@@ -19,11 +19,8 @@ function isSamePerson(first: Contact, second: Contact): boolean {
   return fields.some((field) => first[field] !== null && first[field] === second[field]);
 }
 
-/** True if `storedLead` can take `contact` without either of them losing a detail. */
-function canMerge(storedLead: Contact, contact: Contact): boolean {
-  const hasPhoneConflict =
-    storedLead.phone !== null && contact.phone !== null && storedLead.phone !== contact.phone;
-  return !hasPhoneConflict && storedLead.name.toLowerCase() === contact.name.toLowerCase();
+function hasPhoneConflict(first: Contact, second: Contact): boolean {
+  return first.phone !== null && second.phone !== null && first.phone !== second.phone;
 }
 
 export const submitLead = implementOperation(
@@ -49,9 +46,10 @@ export const submitLead = implementOperation(
 
     if (ownLead === null && lead.email !== null) {
       const sameEmail = leads.where('sessionId', '==', session.id).where('email', '==', lead.email);
-      // Another browser may be someone else's, so details that conflict become a second lead.
-      const earlierLead = (await queryDocuments(leadSchema, sameEmail)).find((storedLead) =>
-        canMerge(storedLead, lead),
+      // Another browser may be someone else's, so it replaces nothing. A conflicting phone number
+      // becomes a second lead.
+      const earlierLead = (await queryDocuments(leadSchema, sameEmail)).find(
+        (storedLead) => !hasPhoneConflict(storedLead, lead),
       );
       if (earlierLead) {
         await leads
