@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { AccessLevel, Operation } from '@cuelight/domain/operations/defineOperation';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { initializeAuth, inMemoryPersistence, signOut } from 'firebase/auth';
-import { disableNetwork, enableNetwork, getFirestore, terminate } from 'firebase/firestore';
+import { getFirestore, terminate } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import type * as z from 'zod';
 import { connectToEmulators } from '../../dev/connectToEmulators';
 import { FIREBASE_OPTIONS } from '../../dev/stack/addresses';
 import { callOperation } from '../../src/services/callOperation';
 import type { FirebaseServices } from '../../src/services/firebaseServices';
+import { restartConnection } from '../../src/services/restartConnection';
 import { onCorruptEmulatorFrame } from './onCorruptEmulatorFrame';
 import { testStack } from './testStack';
 
@@ -28,7 +29,8 @@ const openClients: Client[] = [];
 // Restarting the network cancels the SDK's backoff. The log entry does not name the client.
 onCorruptEmulatorFrame(() => {
   for (const { firestore } of openClients) {
-    void Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
+    // It rejects if the test closes the client meanwhile.
+    restartConnection(firestore).catch(() => undefined);
   }
 });
 
