@@ -43,6 +43,10 @@ export default defineConfig({
         // Without a GPU, plain software compositing costs less than an emulated one.
         '--disable-gpu',
         '--disable-software-rasterizer',
+        // Fewer processes take less CPU time. This feature list replaces Playwright's, so it
+        // repeats the feature that screenshots use.
+        '--in-process-gpu',
+        '--enable-features=NetworkServiceInProcess2,CDPScreenshotNewSurface',
         // A microphone that produces a tone. The headless shell opens it only with the fake prompt.
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',
