@@ -30,6 +30,9 @@ interface AppProps {
 export function App({ dependencies, initialNavigationState }: AppProps) {
   const [{ store, persistor }] = useState(createAppStore);
 
+  // redux-persist writes on a timer. Without this, a remount could read stale state.
+  useEffect(() => () => void persistor.flush(), [persistor]);
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -17,7 +17,6 @@ describe('the introduction', () => {
   it('is not shown again once skipped', async () => {
     const { restartApp } = await renderApp();
     await pressButton('Skip');
-    await screen.findByRole('button', { name: 'Sign in' });
 
     await restartApp();
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
