@@ -8,6 +8,7 @@ import { useLiveSession, usePublicName } from '../live/LiveSessionContext';
 import { NameNotice } from '../live/NameNotice';
 import { createIdempotencyKey } from '../participant/outboxEntries';
 import { t } from '../translations';
+import { isSendKey } from './isSendKey';
 
 // Below this length the name notice has the whole line, which it needs on a narrow phone.
 const MIN_LENGTH_FOR_COUNTER = MAX_QUESTION_LENGTH / 2;
@@ -51,8 +52,7 @@ export function QuestionComposer({ onSent }: { onSent: () => void }) {
           value={text}
           onInput={(event) => setText(event.currentTarget.value)}
           onKeyDown={(event) => {
-            // While composing, Enter confirms the input method's candidate.
-            if (event.key !== 'Enter' || event.shiftKey || event.isComposing) return;
+            if (!isSendKey(event)) return;
             event.preventDefault();
             sendQuestion();
           }}
