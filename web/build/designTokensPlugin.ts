@@ -43,9 +43,10 @@ function formatFont(style: { fontSize: number; fontWeight: string; lineHeight?: 
   return `${style.fontWeight} ${fontSize}/${lineHeight.toFixed(2)} var(--font-family)`;
 }
 
+// Before Safari 17.4, Chrome 122 and Firefox 120, `::backdrop` inherits no variables.
 function createDesignTokensCss(): string {
   return `
-:root {
+:root, ::backdrop {
   ${declareColors('light')}
   ${declareVariables('color', fixedColors)}
   ${declareVariables('space', space, formatPixels)}
@@ -54,7 +55,7 @@ function createDesignTokensCss(): string {
   ${declareVariables('duration', durationsMs, (value) => `${value}ms`)}
   ${declareVariables('font', typeScale, formatFont)}
 }
-@media (prefers-color-scheme: dark) { :root { ${declareColors('dark')} } }
+@media (prefers-color-scheme: dark) { :root, ::backdrop { ${declareColors('dark')} } }
 [data-color-scheme='dark'] { ${declareColors('dark')} }`;
 }
 
