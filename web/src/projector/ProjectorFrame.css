@@ -36,8 +36,13 @@
   transition: opacity var(--duration-transition);
 }
 
-.projector[data-idle='true'] .projector__controls:not(:has(:focus-visible)) {
+.projector[data-idle='true'] .projector__controls {
   opacity: 0;
+}
+
+/* A separate rule, because Firefox before 121 drops a rule that contains :has(). */
+.projector[data-idle='true'] .projector__controls:has(:focus-visible) {
+  opacity: 1;
 }
 
 .projector > .banner {

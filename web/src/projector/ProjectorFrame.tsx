@@ -69,6 +69,7 @@ export function ProjectorFrame(props: ProjectorFrameProps) {
       data-idle={props.isPresenting && !pointer.isActive}
       onPointerMove={pointer.reportActivity}
       onPointerDown={pointer.reportActivity}
+      onFocusIn={pointer.reportActivity}
     >
       <div class="projector__controls" role="group" aria-label={t('controls.label')}>
         {props.controls}

@@ -38,3 +38,11 @@
   outline: 2px solid var(--color-accent);
   outline-offset: 2px;
 }
+
+/* Firefox before 121 has no :has(). */
+@supports not selector(:has(*)) {
+  .star-rating label:focus-within {
+    outline: 2px solid var(--color-accent);
+    outline-offset: 2px;
+  }
+}

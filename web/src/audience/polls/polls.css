@@ -94,6 +94,14 @@
   outline-offset: 2px;
 }
 
+/* Firefox before 121 has no :has(). */
+@supports not selector(:has(*)) {
+  .choice:focus-within {
+    outline: 2px solid var(--color-accent);
+    outline-offset: 2px;
+  }
+}
+
 .own-answer {
   display: grid;
   gap: 2px;
