@@ -21,6 +21,8 @@ export function useRoute(): Route {
   useEffect(() => {
     const updateHash = () => setHash(location.hash);
     addEventListener('hashchange', updateHash);
+    // The fragment can change between the first render and this effect.
+    updateHash();
     return () => removeEventListener('hashchange', updateHash);
   }, []);
   return parseRoute(hash);
