@@ -8,6 +8,7 @@ import type { Page } from '@playwright/test';
 import { getAdminFirestore } from '../../functions/src/core/firebaseAdmin';
 import { captureScene, captureSceneWithText } from '../support/browser/captureScene';
 import { expect, test } from '../support/browser/fixtures';
+import { disableLongTimeouts } from '../support/browser/loadingStates';
 import { cutNetwork } from '../support/browser/network';
 import { createReadyDeck } from '../support/decks';
 import { answerPoll, joinSession, reactToSlide, submitLead } from '../support/participants';
